@@ -1,0 +1,3 @@
+from atajo.cli.main import app
+
+app(prog_name="atajo")

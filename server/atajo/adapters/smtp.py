@@ -1,0 +1,9 @@
+from atajo.core.settings import Settings
+
+
+class Mailer:
+    pass
+
+
+def create_mailer(settings: Settings) -> Mailer | None:
+    return None

@@ -1,0 +1,28 @@
+"""What a process needs to do any work: shared by the server, the worker and the commands."""
+
+from dataclasses import dataclass, field
+from threading import Event
+
+from sqlalchemy import Engine
+from sqlmodel import Session
+
+from atajo.adapters.container import Adapters
+from atajo.core.database import create_database_engine
+from atajo.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    adapters: Adapters
+    engine: Engine
+    shutdown_event: Event = field(default_factory=Event)
+
+    def open_session(self) -> Session:
+        # Rows stay readable after a commit, without a query that would begin a new transaction.
+        return Session(self.engine, expire_on_commit=False)
+
+
+def create_context(settings: Settings, adapters: Adapters) -> AppContext:
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    return AppContext(settings, adapters, engine)

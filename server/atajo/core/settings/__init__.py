@@ -1,0 +1,44 @@
+"""Configuration, read from environment variables."""
+
+from typing import Annotated
+from urllib.parse import urlsplit
+
+from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import SettingsConfigDict
+
+from atajo.core.settings.accounts import AccountSettings
+from atajo.core.settings.billing import BillingSettings
+from atajo.core.settings.domains import DomainSettings
+from atajo.core.settings.server import ServerSettings
+
+
+class Settings(AccountSettings, BillingSettings, DomainSettings, ServerSettings):
+    # A nested model named `smtp` reads SMTP_HOST, SMTP_PORT and so on.
+    model_config = SettingsConfigDict(
+        env_nested_delimiter="_",
+        env_nested_max_split=1,
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+    )
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    short_base_url: str
+
+    @field_validator("short_base_url")
+    @classmethod
+    def normalize_short_base_url(cls, value: str) -> str:
+        url = HttpUrl(value)
+        if url.path != "/" or url.query or url.fragment or url.username:
+            raise ValueError(f"expected an origin such as https://atajo.example, got {value!r}")
+        return str(url).removesuffix("/")
+
+    @property
+    def default_hostname(self) -> str:
+        """The host of `short_base_url`, without its port."""
+        return urlsplit(self.short_base_url).hostname or ""
+
+    @property
+    def default_domain(self) -> str:
+        """The host and port of `short_base_url`, as members see them in a short URL."""
+        return urlsplit(self.short_base_url).netloc

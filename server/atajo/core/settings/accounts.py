@@ -1,0 +1,7 @@
+from pydantic_settings import BaseSettings
+
+
+class AccountSettings(BaseSettings):
+    """Mail and sign-in."""
+
+    support_email: str | None = None

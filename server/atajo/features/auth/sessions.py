@@ -1,0 +1,28 @@
+"""Session tokens: a signed reference to an `AuthSession` row."""
+
+from uuid import UUID
+
+import jwt
+from sqlmodel import Session
+
+from atajo.core.settings import Settings
+from atajo.models.auth import AuthSession
+from atajo.models.user import User
+
+TOKEN_ALGORITHM = "HS256"
+
+
+def create_session_token(session: Session, settings: Settings, user: User) -> str:
+    auth_session = AuthSession(user_id=user.id)
+    session.add(auth_session)
+    secret = settings.secret_key.get_secret_value()
+    return jwt.encode({"sid": str(auth_session.id)}, secret, TOKEN_ALGORITHM)
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID | None:
+    secret = settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError:
+        return None
+    return UUID(claims["sid"])

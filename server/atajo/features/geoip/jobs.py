@@ -1,0 +1,3 @@
+from atajo.jobs import Job
+
+JOBS: list[Job] = []
