@@ -1,0 +1,5 @@
+from atajo.context import AppContext
+
+
+def seed_links(context: AppContext) -> None:
+    pass

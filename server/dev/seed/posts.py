@@ -1,0 +1,5 @@
+from atajo.context import AppContext
+
+
+def seed_posts(context: AppContext) -> None:
+    pass

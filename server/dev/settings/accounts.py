@@ -1,0 +1,5 @@
+from typing import Any
+
+
+def get_account_settings() -> dict[str, Any]:
+    return {"support_email": "support@atajo.example"}
