@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, Index, Text, UniqueConstraint, text
+from sqlalchemy import BigInteger, Column, Computed, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
@@ -19,6 +19,27 @@ class Link(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("domain", "slug"),
         Index("links_owner_created_idx", "owner_id", "created_at", "id"),
+        Index(
+            "links_idempotency_key",
+            "owner_id",
+            "idempotency_key",
+            unique=True,
+            postgresql_where=text("idempotency_key IS NOT NULL"),
+        ),
+        Index(
+            "links_search_idx",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index("links_long_url_idx", "long_url", postgresql_using="hash"),
+        Index(
+            "links_owner_tagged_idx",
+            "owner_id",
+            "created_at",
+            "id",
+            postgresql_where=text("tags <> '{}'"),
+        ),
         Index(
             "links_published_idx",
             "published_at",
@@ -50,6 +71,17 @@ class Link(SQLModel, table=True):
     tags: list[str] = Field(default_factory=list, sa_column=Column(ARRAY(Text), nullable=False))
     is_custom_slug: bool = False
     fallback_url: str | None = None
+    idempotency_key: str | None = None
+    search_text: str = Field(
+        default=None,
+        sa_column=Column(
+            Text,
+            Computed(
+                "lower(coalesce(title, '') || ' ' || slug || ' ' || long_url)", persisted=True
+            ),
+            nullable=False,
+        ),
+    )
     # NULL while the link is private.
     published_at: datetime | None = None
     paused_at: datetime | None = None

@@ -24,6 +24,7 @@ class Settings(AccountSettings, BillingSettings, DomainSettings, ServerSettings)
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     short_base_url: str
+    daily_link_limit: int = 100
 
     @field_validator("short_base_url")
     @classmethod

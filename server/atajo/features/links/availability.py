@@ -3,10 +3,10 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import BindParameter, ColumnElement, any_, case, exists, literal_column
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, any_, bindparam, case, exists, literal_column
 from sqlmodel import col, select
 
+from atajo.core.clock import get_current_time
 from atajo.models.domain import Domain
 from atajo.models.link import Link
 from atajo.models.moderation import BlockedHost
@@ -24,29 +24,30 @@ class UnavailableReason(StrEnum):
     EXPIRED = "expired"
 
 
-def build_unavailable_reason(now: datetime | BindParameter[datetime]) -> ColumnElement[str | None]:
-    """Return the first `UnavailableReason` that applies to a `Link` row, or NULL."""
-    owner = aliased(User)
+def select_owner_column(column: datetime | None) -> ColumnElement[datetime | None]:
+    statement = select(col(column)).where(User.id == Link.owner_id)
+    return statement.correlate(Link).scalar_subquery()
 
-    def get_owner_column(column: datetime | None) -> ColumnElement[datetime | None]:
-        return select(col(column)).where(owner.id == Link.owner_id).scalar_subquery()
 
-    conditions = {
-        UnavailableReason.DELETED: col(Link.deleted_at).is_not(None),
-        UnavailableReason.OWNER_DELETED: get_owner_column(owner.deletion_requested_at).is_not(None),
-        UnavailableReason.OWNER_SUSPENDED: get_owner_column(owner.suspended_at).is_not(None),
-        UnavailableReason.MODERATED: col(Link.moderated_at).is_not(None),
-        UnavailableReason.HOST_BLOCKED: exists().where(
-            col(BlockedHost.hostname) == any_(col(Link.destination_hosts))
-        ),
-        UnavailableReason.DOMAIN_SUSPENDED: exists().where(
-            col(Domain.hostname) == Link.domain,
-            col(Domain.owner_id) == Link.owner_id,
-            col(Domain.suspended_at).is_not(None),
-        ),
-        UnavailableReason.PAUSED: col(Link.paused_at).is_not(None),
-        UnavailableReason.EXPIRED: col(Link.expires_at) <= now,
-    }
-    return case(
-        *((condition, literal_column(f"'{reason}'")) for reason, condition in conditions.items())
-    )
+# In order of precedence: the reasons that the owner cannot undo come first.
+REASON_CONDITIONS = {
+    UnavailableReason.DELETED: col(Link.deleted_at).is_not(None),
+    UnavailableReason.OWNER_DELETED: select_owner_column(User.deletion_requested_at).is_not(None),
+    UnavailableReason.OWNER_SUSPENDED: select_owner_column(User.suspended_at).is_not(None),
+    UnavailableReason.MODERATED: col(Link.moderated_at).is_not(None),
+    UnavailableReason.HOST_BLOCKED: exists().where(
+        col(BlockedHost.hostname) == any_(col(Link.destination_hosts))
+    ),
+    UnavailableReason.DOMAIN_SUSPENDED: exists().where(
+        col(Domain.hostname) == Link.domain,
+        col(Domain.owner_id) == Link.owner_id,
+        col(Domain.suspended_at).is_not(None),
+    ),
+    UnavailableReason.PAUSED: col(Link.paused_at).is_not(None),
+    UnavailableReason.EXPIRED: col(Link.expires_at) <= bindparam("now", callable_=get_current_time),
+}
+
+# The first reason that applies to a `Link` row, or NULL if the link is active.
+UNAVAILABLE_REASON: ColumnElement[str | None] = case(
+    *((condition, literal_column(f"'{reason}'")) for reason, condition in REASON_CONDITIONS.items())
+)

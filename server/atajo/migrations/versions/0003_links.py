@@ -9,6 +9,7 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "links",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -23,6 +24,15 @@ def upgrade() -> None:
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_custom_slug", sa.Boolean(), nullable=False),
         sa.Column("fallback_url", sa.String(), nullable=True),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(coalesce(title, '') || ' ' || slug || ' ' || long_url)", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paused_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -38,6 +48,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("domain", "slug", name=op.f("links_domain_slug_key")),
     )
     op.create_index(
+        "links_idempotency_key",
+        "links",
+        ["owner_id", "idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
+    op.create_index(
+        "links_long_url_idx", "links", ["long_url"], unique=False, postgresql_using="hash"
+    )
+    op.create_index(
         "links_owner_created_idx", "links", ["owner_id", "created_at", "id"], unique=False
     )
     op.create_index(
@@ -48,11 +68,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("published_at IS NOT NULL"),
     )
     op.create_index(
+        "links_owner_tagged_idx",
+        "links",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("tags <> '{}'"),
+    )
+    op.create_index(
         "links_published_idx",
         "links",
         ["published_at", "id"],
         unique=False,
         postgresql_where=sa.text("published_at IS NOT NULL"),
+    )
+    op.create_index(
+        "links_search_idx",
+        "links",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "link_counters",

@@ -1,0 +1,108 @@
+"""Reads of one member's links."""
+
+import string
+from datetime import datetime
+from urllib.parse import quote
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, literal_column, or_
+from sqlmodel import Session, col, select
+
+from atajo.core.errors import NotFoundError
+from atajo.core.pagination import Keyset, Page, PageRequest, select_page
+from atajo.core.settings import Settings
+from atajo.core.urls import parse_web_address
+from atajo.features.links.destinations import load_destination_policy
+from atajo.features.links.schemas import LinkLookupResponse, LinkResponse, LinkSort, TagResponse
+from atajo.features.links.short_urls import resolve_short_url
+from atajo.features.links.views import SELECT_LINK_VIEWS, build_link_response
+from atajo.models.link import Link, LinkCounter
+
+MAX_LISTED_TAG_COUNT = 200
+# Spelled like the predicate of links_owner_tagged_idx, so that PostgreSQL can use that index.
+HAS_TAGS = col(Link.tags) != literal_column("'{}'")
+
+KEYSETS = {
+    LinkSort.NEWEST: Keyset(
+        [Link.created_at, Link.id],
+        tuple[datetime, int],
+        lambda view: (view.Link.created_at, view.Link.id),
+    ),
+    LinkSort.CLICKS: Keyset(
+        [LinkCounter.click_count, LinkCounter.link_id],
+        tuple[int, int],
+        lambda view: (view.click_count, view.Link.id),
+    ),
+}
+
+
+def match_owned_links(owner_id: UUID) -> ColumnElement[bool]:
+    return and_(col(Link.owner_id) == owner_id, col(Link.deleted_at).is_(None))
+
+
+def get_owned_link(session: Session, owner_id: UUID, link_id: int, lock: bool = False) -> Link:
+    statement = select(Link).where(Link.id == link_id, match_owned_links(owner_id))
+    link = session.exec(statement.with_for_update(key_share=True) if lock else statement).first()
+    if link is None:
+        raise NotFoundError("link_not_found", f"The member has no link with id {link_id}.")
+    return link
+
+
+def list_links(
+    session: Session,
+    settings: Settings,
+    owner_id: UUID,
+    page_request: PageRequest,
+    search: str = "",
+    tag: str = "",
+    sort: LinkSort = LinkSort.NEWEST,
+) -> Page[LinkResponse]:
+    statement = SELECT_LINK_VIEWS.where(match_owned_links(owner_id))
+    if search.strip():
+        statement = statement.where(match_search_text(search.strip()))
+    if tag:
+        statement = statement.where(HAS_TAGS, col(Link.tags).contains([tag.lower()]))
+    if sort == LinkSort.CLICKS:
+        statement = statement.where(LinkCounter.owner_id == owner_id)
+    views, next_cursor = select_page(session, statement, KEYSETS[sort], page_request)
+    items = [build_link_response(settings, view) for view in views]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def match_search_text(search: str) -> ColumnElement[bool]:
+    """A destination is stored percent-encoded, so both spellings of `search` are tried."""
+    spellings = {search, quote(search, safe=string.punctuation + " ")}
+    patterns = [f"%{escape_like_pattern(spelling)}%" for spelling in spellings]
+    return or_(*(col(Link.search_text).like(func.lower(pattern)) for pattern in patterns))
+
+
+def escape_like_pattern(text: str) -> str:
+    return text.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
+
+
+def list_tags(session: Session, owner_id: UUID) -> list[TagResponse]:
+    """Return the most used tags first."""
+    name = func.unnest(Link.tags).label("name")
+    rows = session.exec(
+        select(name, func.count())
+        .where(match_owned_links(owner_id), HAS_TAGS)
+        .group_by(name)
+        .order_by(func.count().desc(), name)
+        .limit(MAX_LISTED_TAG_COUNT)
+    )
+    return [TagResponse(name=name, link_count=link_count) for name, link_count in rows]
+
+
+def look_up_url(
+    session: Session, settings: Settings, owner_id: UUID, url: str
+) -> LinkLookupResponse:
+    address = parse_web_address(url, "url")
+    domain, slug = resolve_short_url(session, address)
+    owned_views = SELECT_LINK_VIEWS.where(match_owned_links(owner_id)).limit(1)
+    view = session.exec(owned_views.where(Link.domain == domain, Link.slug == slug)).first()
+    policy = load_destination_policy(session, [address.hostname])
+    is_short_url = view is not None or address.hostname in policy.short_link_hosts
+    if not is_short_url:
+        view = session.exec(owned_views.where(Link.long_url == address.url)).first()
+    link = build_link_response(settings, view) if view else None
+    return LinkLookupResponse(is_short_url=is_short_url, link=link)
