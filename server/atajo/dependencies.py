@@ -1,5 +1,6 @@
 """FastAPI dependencies that all routers share."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
@@ -9,8 +10,14 @@ from sqlmodel import Session
 
 from atajo.adapters.container import Adapters
 from atajo.context import AppContext
+from atajo.core.errors import UnavailableError
+from atajo.core.i18n import Locale
+from atajo.core.pages import get_request_locale
 from atajo.core.rate_limits import get_client_network
 from atajo.core.settings import Settings
+
+# Shorter than the app's own timeout, so that an overload shows as an error and not as a stall.
+QUEUE_TIMEOUT_SECONDS = 8
 
 
 async def get_context(request: Request) -> AppContext:
@@ -35,12 +42,20 @@ async def open_session(request: Request, context: ContextDep) -> AsyncIterator[S
     A request waits for a connection here, without holding a thread. Otherwise requests that
     wait for the pool take every thread, and those that hold a connection cannot finish.
     """
-    async with request.app.state.database_semaphore:
-        session = context.open_session()
+    semaphore: asyncio.Semaphore = request.app.state.database_semaphore
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise UnavailableError("service_unavailable", "No database connection is free.") from error
+    session = context.open_session()
+    try:
+        yield session
+    finally:
         try:
-            yield session
-        finally:
             await run_in_threadpool(session.close)
+        finally:
+            semaphore.release()
 
 
 async def get_request_network(request: Request) -> str:
@@ -52,3 +67,4 @@ AdaptersDep = Annotated[Adapters, Depends(get_adapters)]
 # The function scope releases the connection before a slow client has read the response.
 SessionDep = Annotated[Session, Depends(open_session, scope="function")]
 ClientNetwork = Annotated[str, Depends(get_request_network)]
+RequestLocale = Annotated[Locale, Depends(get_request_locale)]

@@ -1,6 +1,7 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, timedelta, timezone
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+ECUADOR_TIME_ZONE = timezone(timedelta(hours=-5))
 
 
 def get_current_time() -> datetime:

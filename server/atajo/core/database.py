@@ -1,6 +1,15 @@
-from sqlalchemy import URL, Engine, create_engine, make_url
+from enum import IntEnum
+
+from sqlalchemy import URL, Connection, Engine, create_engine, func, make_url, select
 
 DATABASE_TIMEOUT_SECONDS = 2
+# Without the TCP options, a statement waits for many minutes when the database host disappears.
+CONNECTION_OPTIONS = {
+    "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+    "keepalives_idle": 2,
+    "keepalives_interval": 1,
+    "tcp_user_timeout": 5000,
+}
 
 
 def build_sqlalchemy_url(database_url: str) -> URL:
@@ -17,5 +26,18 @@ def create_database_engine(database_url: str, pool_size: int) -> Engine:
         pool_pre_ping=True,
         # Statement parameters hold personal data, and SQLAlchemy would put them in exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+        # A prepared statement soon switches to one generic plan, but the best plan for a search
+        # or for statistics depends on the parameter values.
+        connect_args={**CONNECTION_OPTIONS, "prepare_threshold": None},
     )
+
+
+class AdvisoryLock(IntEnum):
+    MIGRATION = 1
+    GEOIP_IMPORT = 2
+    INVOICE_NUMBERING = 3
+
+
+def acquire_lock(connection: Connection, lock: AdvisoryLock) -> None:
+    """Wait for a lock that all processes share, and hold it until the transaction ends."""
+    connection.execute(select(func.pg_advisory_xact_lock(lock.value)))

@@ -64,7 +64,7 @@ def convert_exception(exception: Exception) -> AppError:
                 "invalid_request", "A value contains a NUL character or is out of range."
             )
         case exc.OperationalError() | exc.TimeoutError():
-            logger.warning("Database request failed: %s", type(exception).__name__)
+            logger.warning("A database request failed: %s.", type(exception).__name__)
             return UnavailableError("service_unavailable", "The database is unavailable.")
         case _:
             return convert_http_exception(HTTPException(HTTPStatus.INTERNAL_SERVER_ERROR))

@@ -1,9 +1,11 @@
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, Engine, func, select
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection, Engine
 
-# An arbitrary advisory lock key that serializes `migrate` commands on one database.
-MIGRATION_LOCK_KEY = 1
+from atajo.core.database import AdvisoryLock, acquire_lock
+from atajo.core.errors import UnavailableError
 
 
 def create_alembic_config(connection: Connection) -> Config:
@@ -14,5 +16,15 @@ def create_alembic_config(connection: Connection) -> Config:
 
 def upgrade_database(engine: Engine) -> None:
     with engine.begin() as connection:
-        connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
+        acquire_lock(connection, AdvisoryLock.MIGRATION)
         command.upgrade(create_alembic_config(connection), "head")
+
+
+def require_current_schema(engine: Engine) -> None:
+    """A revision that this release does not know is newer, as during a rolling upgrade."""
+    with engine.connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+        scripts = ScriptDirectory.from_config(create_alembic_config(connection))
+    older_revisions = {script.down_revision for script in scripts.walk_revisions()}
+    if revision in older_revisions:
+        raise UnavailableError("migration_required", "The schema is outdated; run `atajo migrate`.")

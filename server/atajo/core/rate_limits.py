@@ -1,6 +1,5 @@
 """Fixed-window rate limits, counted in PostgreSQL so that they hold across processes."""
 
-import hmac
 import ipaddress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -35,8 +34,7 @@ def increment_usage(
     The counter stays locked until the transaction ends, and a rollback undoes the increment.
     `subject` is stored as an HMAC, because it may be an IP or e-mail address.
     """
-    secret = settings.secret_key.get_secret_value().encode()
-    key = hmac.digest(secret, f"rate-limit:{limit.name}:{subject}".encode(), "sha256")
+    key = settings.sign(f"rate-limit:{limit.name}", subject)
     statement = (
         insert(RateLimitCounter)
         .values(key=key, reset_at=limit.get_reset_time(), usage_count=amount)

@@ -9,6 +9,7 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    StringConstraints,
     WithJsonSchema,
     field_validator,
 )
@@ -36,6 +37,9 @@ Timestamp = Annotated[
 ]
 
 RowId = Annotated[int, Field(ge=1, le=MAX_BIGINT)]
+MessageText = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=5000)
+]
 
 
 class ApiModel(BaseModel):

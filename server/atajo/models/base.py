@@ -1,6 +1,6 @@
 """Column definitions that several tables share."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Any
 
@@ -39,3 +39,8 @@ class PendingWork(SQLModel):
 
     attempt_count: int = 0
     next_attempt_at: datetime | None = Field(default_factory=get_current_time, index=True)
+
+    def schedule(self, delay: timedelta) -> None:
+        """Make the row due again after `delay`, without the backoff of earlier attempts."""
+        self.attempt_count = 0
+        self.next_attempt_at = get_current_time() + delay

@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+import hmac
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -8,11 +9,10 @@ from pydantic_settings import SettingsConfigDict
 
 from atajo.core.settings.accounts import AccountSettings
 from atajo.core.settings.billing import BillingSettings
-from atajo.core.settings.domains import DomainSettings
 from atajo.core.settings.server import ServerSettings
 
 
-class Settings(AccountSettings, BillingSettings, DomainSettings, ServerSettings):
+class Settings(AccountSettings, BillingSettings, ServerSettings):
     # A nested model named `smtp` reads SMTP_HOST, SMTP_PORT and so on.
     model_config = SettingsConfigDict(
         env_nested_delimiter="_",
@@ -43,3 +43,13 @@ class Settings(AccountSettings, BillingSettings, DomainSettings, ServerSettings)
     def default_domain(self) -> str:
         """The host and port of `short_base_url`, as members see them in a short URL."""
         return urlsplit(self.short_base_url).netloc
+
+    @property
+    def contact_email(self) -> str:
+        """The address that members and visitors are told to write to."""
+        return self.support_email or f"support@{self.default_hostname}"
+
+    def sign(self, purpose: str, text: str) -> bytes:
+        """Return the HMAC of `text` under SECRET_KEY. `purpose` keeps different uses apart."""
+        secret = self.secret_key.get_secret_value().encode()
+        return hmac.digest(secret, f"{purpose}:{text}".encode(), "sha256")

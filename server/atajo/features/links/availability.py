@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, any_, bindparam, case, exists, literal_column
+from sqlalchemy import ColumnElement, DateTime, any_, bindparam, case, exists, literal_column
 from sqlmodel import col, select
 
 from atajo.core.clock import get_current_time
@@ -11,6 +11,9 @@ from atajo.models.domain import Domain
 from atajo.models.link import Link
 from atajo.models.moderation import BlockedHost
 from atajo.models.user import User
+
+# Evaluated each time a statement runs, so that statements can be built once.
+CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 class UnavailableReason(StrEnum):
@@ -44,7 +47,7 @@ REASON_CONDITIONS = {
         col(Domain.suspended_at).is_not(None),
     ),
     UnavailableReason.PAUSED: col(Link.paused_at).is_not(None),
-    UnavailableReason.EXPIRED: col(Link.expires_at) <= bindparam("now", callable_=get_current_time),
+    UnavailableReason.EXPIRED: col(Link.expires_at) <= CURRENT_TIME,
 }
 
 # The first reason that applies to a `Link` row, or NULL if the link is active.

@@ -34,7 +34,7 @@ def create_link(
     link.idempotency_key = idempotency_key
     if remaining_count < 0:
         raise create_quota_error(settings)
-    insert_links(session, [link], preview_due_at=get_current_time())
+    insert_links(session, [link])
     if link.id is None and link.is_custom_slug:
         raise create_slug_taken_error()
     if link.id is None:

@@ -1,7 +1,7 @@
 """Inserts links with their counters and preview requests, one at a time or by the thousand."""
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -41,7 +41,9 @@ class NewLink:
     id: int | None = None
 
 
-def insert_links(session: Session, links: list[NewLink], preview_due_at: datetime) -> None:
+def insert_links(
+    session: Session, links: list[NewLink], preview_interval: timedelta = timedelta()
+) -> None:
     """Insert `links`. One whose slug is taken keeps `id` None; a generated slug is retried."""
     insert_batch(session, [link for link in links if link.is_custom_slug])
     for _ in range(1 + MAX_SLUG_RETRY_COUNT):
@@ -52,9 +54,11 @@ def insert_links(session: Session, links: list[NewLink], preview_due_at: datetim
 
     inserted_links = [link for link in links if link.id is not None]
     if inserted_links:
+        now = get_current_time()
         counters = [{"link_id": link.id, "owner_id": link.owner_id} for link in inserted_links]
         previews = [
-            {"link_id": link.id, "next_attempt_at": preview_due_at} for link in inserted_links
+            {"link_id": link.id, "next_attempt_at": now + index * preview_interval}
+            for index, link in enumerate(inserted_links)
         ]
         session.connection().execute(insert(LinkCounter), counters)
         session.connection().execute(insert(PreviewRequest), previews)

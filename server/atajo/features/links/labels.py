@@ -1,18 +1,13 @@
 """Titles and tags."""
 
-import re
 from collections.abc import Iterable
 
 from atajo.core.errors import InvalidInputError
+from atajo.core.text import collapse_whitespace
 
 MAX_TITLE_LENGTH = 200
 MAX_TAG_LENGTH = 50
 MAX_TAG_COUNT = 20
-WHITESPACE_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
-
-
-def collapse_whitespace(text: str) -> str:
-    return WHITESPACE_PATTERN.sub(" ", text).strip()
 
 
 def normalize_title(text: str | None) -> str | None:

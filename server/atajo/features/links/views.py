@@ -1,23 +1,33 @@
 """A link as its owner sees it."""
 
-from sqlmodel import Session, col, select
+from datetime import timedelta
+
+from sqlmodel import Session, and_, col, select
 
 from atajo.core.settings import Settings
-from atajo.features.links.availability import UNAVAILABLE_REASON, UnavailableReason
+from atajo.features.links.availability import CURRENT_TIME, UNAVAILABLE_REASON, UnavailableReason
 from atajo.features.links.schemas import LinkResponse, LinkStatus
 from atajo.features.links.short_urls import build_short_url, get_display_domain
 from atajo.models.link import Link, LinkCounter
 from atajo.models.preview import PreviewRequest
 
+# The app polls while this is true, so it covers only a first attempt that is due or running.
 # A scalar subquery runs per returned row; EXISTS would let PostgreSQL hash the whole queue.
-PREVIEW_ATTEMPT_COUNT = (
-    select(PreviewRequest.attempt_count).where(PreviewRequest.link_id == Link.id).scalar_subquery()
+IS_PREVIEW_PENDING = (
+    select(
+        and_(
+            col(PreviewRequest.attempt_count) <= 1,
+            col(PreviewRequest.next_attempt_at) <= CURRENT_TIME + timedelta(minutes=1),
+        )
+    )
+    .where(PreviewRequest.link_id == Link.id)
+    .scalar_subquery()
 )
 SELECT_LINK_VIEWS = select(
-    Link, col(LinkCounter.click_count), UNAVAILABLE_REASON, PREVIEW_ATTEMPT_COUNT
+    Link, col(LinkCounter.click_count), UNAVAILABLE_REASON, IS_PREVIEW_PENDING
 ).join(LinkCounter)
 
-LinkView = tuple[Link, int, str | None, int | None]
+LinkView = tuple[Link, int, str | None, bool | None]
 
 
 def get_link_response(session: Session, settings: Settings, link_id: int) -> LinkResponse:
@@ -26,7 +36,7 @@ def get_link_response(session: Session, settings: Settings, link_id: int) -> Lin
 
 
 def build_link_response(settings: Settings, view: LinkView) -> LinkResponse:
-    link, click_count, reason, preview_attempt_count = view
+    link, click_count, reason, is_preview_pending = view
     return LinkResponse(
         id=link.id,
         owner_id=link.owner_id,
@@ -37,8 +47,7 @@ def build_link_response(settings: Settings, view: LinkView) -> LinkResponse:
         title=link.title,
         is_custom_title=link.is_custom_title,
         preview_image_url=build_thumbnail_url(settings, link),
-        # The app polls while this is true, so a retry minutes from now does not count.
-        is_preview_pending=preview_attempt_count is not None and preview_attempt_count <= 1,
+        is_preview_pending=bool(is_preview_pending),
         is_public=link.published_at is not None,
         is_custom_slug=link.is_custom_slug,
         clicks=click_count,
