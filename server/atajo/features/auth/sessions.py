@@ -3,7 +3,7 @@
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session
+from sqlmodel import Session, col, delete
 
 from atajo.core.settings import Settings
 from atajo.models.auth import AuthSession
@@ -26,3 +26,16 @@ def decode_session_id(settings: Settings, token: str) -> UUID | None:
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["sid"])
+
+
+def revoke_session(session: Session, session_id: UUID) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
+    session.commit()
+
+
+def revoke_user_sessions(session: Session, user: User, except_id: UUID | None = None) -> None:
+    session.exec(
+        delete(AuthSession).where(
+            col(AuthSession.user_id) == user.id, col(AuthSession.id).is_distinct_from(except_id)
+        )
+    )

@@ -1,0 +1,3 @@
+{% extends "pages/base.html" %}
+{% block title %}{{ title }}{% endblock %}
+{% block introduction %}{{ body }}{% endblock %}
