@@ -1,0 +1,108 @@
+"""Stores a batch of clicks in one transaction of three statements.
+
+Batches travel as JSON, which Python encodes several times faster than psycopg encodes arrays.
+"""
+
+from collections.abc import Sequence
+
+from pydantic_core import to_json
+from sqlalchemy import Engine, text
+
+from atajo.features.clicks.duplicates import DUPLICATE_WINDOW_MILLISECONDS, drop_duplicates
+from atajo.features.clicks.visits import PendingClick
+
+# Writers lock in the same order, so they cannot deadlock. This is a statement of its own because
+# only a later statement sees the clicks that the lock's previous holder committed.
+LOCK_COUNTERS = text("""
+    SELECT link_id FROM link_counters
+    WHERE link_id = ANY(ARRAY(SELECT CAST(json_array_elements_text(:link_ids) AS bigint)))
+    ORDER BY link_id FOR NO KEY UPDATE
+""")
+
+# OFFSET 0 keeps one index probe per device, whatever the planner believes about the table's size.
+SELECT_STORED_CLICKS = text("""
+    SELECT stored.* FROM json_array_elements_text(:device_hashes) AS device, LATERAL (
+        SELECT device_hash, CAST(extract(epoch FROM clicked_at) * 1000 AS bigint) FROM clicks
+        WHERE device_hash = CAST(device AS bigint)
+            AND clicked_at BETWEEN to_timestamp(:start_seconds) AND to_timestamp(:end_seconds)
+        OFFSET 0
+    ) AS stored
+""")
+
+INSERT_CLICKS = text("""
+    WITH pending AS (
+        SELECT
+            CAST(click ->> 0 AS bigint) AS link_id,
+            to_timestamp(CAST(click ->> 1 AS float8) / 1000) AS clicked_at,
+            CAST(click ->> 2 AS bigint) AS device_hash,
+            CAST(click ->> 3 AS inet) AS ip_address,
+            click ->> 4 AS referrer_host,
+            click ->> 5 AS device_type,
+            click ->> 6 AS click_source
+        FROM jsonb_array_elements(:clicks) AS click
+        OFFSET 0
+    ), inserted AS (
+        INSERT INTO clicks (
+            link_id, clicked_at, device_hash, referrer_host, device_type, click_source,
+            country, region, city
+        )
+        SELECT link_id, clicked_at, device_hash, referrer_host, device_type, click_source,
+            coalesce(country, ''), coalesce(region, ''), coalesce(city, '')
+        FROM pending LEFT JOIN LATERAL (
+            SELECT * FROM ip_ranges WHERE start_address <= ip_address
+            ORDER BY start_address DESC LIMIT 1
+        ) AS ip_range ON ip_address <= end_address
+        RETURNING *
+    ), daily AS (
+        INSERT INTO daily_clicks AS total (link_id, day, click_count)
+        SELECT link_id, CAST(clicked_at AT TIME ZONE 'UTC' AS date) AS day, count(*)
+        FROM inserted GROUP BY link_id, day
+        ON CONFLICT (link_id, day)
+        DO UPDATE SET click_count = total.click_count + excluded.click_count
+    ), locations AS (
+        INSERT INTO location_clicks AS total (link_id, country, region, city, click_count)
+        SELECT link_id, country, region, city, count(*)
+        FROM inserted GROUP BY link_id, country, region, city
+        ON CONFLICT (link_id, country, region, city)
+        DO UPDATE SET click_count = total.click_count + excluded.click_count
+    ), traffic AS (
+        INSERT INTO traffic_clicks AS total
+            (link_id, referrer_host, device_type, click_source, click_count)
+        SELECT link_id, referrer_host, device_type, click_source, count(*)
+        FROM inserted GROUP BY link_id, referrer_host, device_type, click_source
+        ON CONFLICT (link_id, referrer_host, device_type, click_source)
+        DO UPDATE SET click_count = total.click_count + excluded.click_count
+    )
+    UPDATE link_counters AS counter
+    SET click_count = counter.click_count + batch.click_count,
+        last_clicked_at = greatest(counter.last_clicked_at, batch.last_clicked_at)
+    FROM (
+        SELECT link_id, count(*) AS click_count, max(clicked_at) AS last_clicked_at
+        FROM inserted GROUP BY link_id
+    ) AS batch
+    WHERE counter.link_id = batch.link_id
+""")
+
+
+def store_clicks(engine: Engine, clicks: Sequence[PendingClick]) -> int:
+    """Return how many clicks were new. Storing the same batch again stores nothing."""
+    times = [click.epoch_milliseconds for click in clicks]
+    window = {
+        "device_hashes": encode_json({click.device_hash for click in clicks}),
+        "start_seconds": (min(times) - DUPLICATE_WINDOW_MILLISECONDS) / 1000,
+        "end_seconds": (max(times) + DUPLICATE_WINDOW_MILLISECONDS) / 1000,
+    }
+    link_ids = encode_json({click.link_id for click in clicks})
+    with engine.begin() as connection:
+        # An erased link has no counter, and its clicks are left out.
+        locked_ids = set(connection.scalars(LOCK_COUNTERS, {"link_ids": link_ids}).all())
+        stored_clicks = connection.execute(SELECT_STORED_CLICKS, window).tuples().all()
+        new_clicks = drop_duplicates(
+            (click for click in clicks if click.link_id in locked_ids), stored_clicks
+        )
+        connection.execute(INSERT_CLICKS, {"clicks": encode_json(new_clicks)})
+    return len(new_clicks)
+
+
+def encode_json(values: object) -> str:
+    return to_json(values).decode()

@@ -1,0 +1,70 @@
+"""Replaces the IP range table in one transaction."""
+
+import gzip
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from psycopg import Cursor
+from sqlalchemy import text
+from sqlmodel import Session
+
+from atajo.adapters.geoip import GeoipSource
+from atajo.core.database import AdvisoryLock, acquire_lock
+from atajo.core.errors import InvalidInputError
+from atajo.features.geoip.parser import IpRangeRow, parse_ranges
+from atajo.models.geoip import GeoipImport
+
+PROGRESS_ROW_COUNT = 250_000
+
+COPY_RANGES = (
+    "COPY ip_ranges_import (start_address, end_address, country, region, city) FROM STDIN (FREEZE)"
+)
+# Look-ups wait only for the last three statements, which take milliseconds.
+SWAP_TABLES = text("""
+    ALTER TABLE ip_ranges_import ADD CONSTRAINT ip_ranges_import_pkey PRIMARY KEY (start_address);
+    ANALYZE ip_ranges_import;
+    DROP TABLE ip_ranges;
+    ALTER TABLE ip_ranges_import RENAME TO ip_ranges;
+    ALTER TABLE ip_ranges RENAME CONSTRAINT ip_ranges_import_pkey TO ip_ranges_pkey
+""")
+
+ProgressCallback = Callable[[int], None]
+
+
+@contextmanager
+def download_file(source: GeoipSource) -> Iterator[Path]:
+    with TemporaryDirectory() as directory:
+        path = Path(directory) / "dbip.csv.gz"
+        with path.open("wb") as file:
+            file.writelines(source.download())
+        yield path
+
+
+def import_file(session: Session, path: Path, report_progress: ProgressCallback) -> int:
+    """Return the number of ranges. After an error, the previous ranges remain."""
+    open_file = gzip.open if path.suffix == ".gz" else open
+    acquire_lock(session.connection(), AdvisoryLock.GEOIP_IMPORT)
+    session.connection().execute(text("CREATE TABLE ip_ranges_import (LIKE ip_ranges)"))
+    with open_file(path, "rt", encoding="utf-8-sig") as lines:
+        range_count = copy_ranges(session, parse_ranges(lines), report_progress)
+    if range_count == 0:
+        raise InvalidInputError("geoip_malformed", "Line 1: the file has no ranges")
+    session.connection().execute(SWAP_TABLES)
+    session.add(GeoipImport(range_count=range_count))
+    session.commit()
+    return range_count
+
+
+def copy_ranges(
+    session: Session, rows: Iterable[IpRangeRow], report_progress: ProgressCallback
+) -> int:
+    range_count = 0
+    cursor: Cursor = session.connection().connection.cursor()  # type: ignore[assignment]
+    with cursor.copy(COPY_RANGES) as copy:
+        for range_count, row in enumerate(rows, start=1):
+            copy.write_row(row)
+            if range_count % PROGRESS_ROW_COUNT == 0:
+                report_progress(range_count)
+    return range_count
