@@ -1,3 +1,31 @@
-from atajo.jobs import Job
+"""Rechecks DNS, so that a member need not return to tap Verify once a record has spread."""
 
-JOBS: list[Job] = []
+from contextlib import suppress
+from datetime import timedelta
+
+from atajo.context import AppContext
+from atajo.core.errors import ConflictError
+from atajo.features.domains.verification import verify_domain
+from atajo.jobs import Job, RetryPolicy, process_due_rows
+from atajo.models.domain import Domain, DomainStatus
+
+PENDING_INTERVAL = timedelta(minutes=30)
+SETTLED_INTERVAL = timedelta(hours=6)
+
+
+def recheck_due_domains(context: AppContext) -> None:
+    process_due_rows(context, Domain, recheck_domain, RetryPolicy())
+
+
+def recheck_domain(context: AppContext, domain: Domain) -> None:
+    with context.open_session() as session:
+        session.add(domain)
+        if domain.status != DomainStatus.FAILED:
+            with suppress(ConflictError):
+                verify_domain(session, context, domain)
+        is_pending = domain.status == DomainStatus.PENDING
+        domain.schedule(PENDING_INTERVAL if is_pending else SETTLED_INTERVAL)
+        session.commit()
+
+
+JOBS = [Job(recheck_due_domains, timedelta(minutes=1))]

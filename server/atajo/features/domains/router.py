@@ -1,3 +1,50 @@
+from datetime import timedelta
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["domains"])
+from atajo.core.pagination import Page
+from atajo.core.rate_limits import RateLimit, enforce_rate_limit
+from atajo.core.schemas import RowId
+from atajo.dependencies import ContextDep, SessionDep, SettingsDep
+from atajo.features.auth.dependencies import CurrentUser
+from atajo.features.domains import service, verification
+from atajo.features.domains.schemas import DomainCreate, DomainResponse
+
+router = APIRouter(prefix="/domains", tags=["domains"])
+
+DNS_CHECK_LIMIT = RateLimit("DNS check", 30, timedelta(minutes=10))
+
+
+@router.get("")
+def list_domains(
+    user: CurrentUser, session: SessionDep, settings: SettingsDep
+) -> Page[DomainResponse]:
+    domains = service.list_domains(session, user)
+    items = [service.build_domain_response(settings, domain) for domain in domains]
+    return Page(items=items, next_cursor=None)
+
+
+@router.post("", status_code=201)
+def add_domain(
+    request: DomainCreate, user: CurrentUser, session: SessionDep, context: ContextDep
+) -> DomainResponse:
+    enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
+    domain = service.add_domain(session, user, request.hostname)
+    verification.update_routing(session, context, domain)
+    return service.build_domain_response(context.settings, domain)
+
+
+@router.post("/{domain_id}/verify")
+def verify_domain(
+    domain_id: RowId, user: CurrentUser, session: SessionDep, context: ContextDep
+) -> DomainResponse:
+    """A failed check is a 200 whose `checkFailure` names the cause."""
+    domain = service.get_owned_domain(session, user, domain_id)
+    enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
+    verification.verify_domain(session, context, domain)
+    return service.build_domain_response(context.settings, domain)
+
+
+@router.delete("/{domain_id}", status_code=204)
+def remove_domain(domain_id: RowId, user: CurrentUser, session: SessionDep) -> None:
+    service.remove_domain(session, user, domain_id)

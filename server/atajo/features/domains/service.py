@@ -1,0 +1,130 @@
+import secrets
+from collections.abc import Sequence
+from datetime import timedelta
+
+from pydantic import JsonValue
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import Session, col, select
+
+from atajo.core.clock import get_current_time
+from atajo.core.errors import ConflictError, InvalidInputError, NotFoundError
+from atajo.core.hostnames import get_host_suffixes, is_ip_address
+from atajo.core.notifications import notify_all_links_changed
+from atajo.core.settings import Settings
+from atajo.core.urls import parse_web_address
+from atajo.features.domains.dns_checks import get_verify_record_name
+from atajo.features.domains.schemas import DomainResponse
+from atajo.features.links.queries import match_owned_links
+from atajo.models.domain import Domain, DomainStatus
+from atajo.models.link import Link
+from atajo.models.service_host import ServiceHost
+from atajo.models.user import User
+
+MAX_DOMAIN_COUNT = 20
+FIRST_CHECK_DELAY = timedelta(minutes=10)
+HOSTNAME_FIELD: dict[str, JsonValue] = {"field": "hostname"}
+
+
+def add_domain(session: Session, owner: User, hostname_text: str) -> Domain:
+    hostname = parse_custom_hostname(session, hostname_text)
+    if len(list_domains(session, owner)) >= MAX_DOMAIN_COUNT:
+        message = f"A member may have up to {MAX_DOMAIN_COUNT} domains."
+        raise InvalidInputError("too_many_domains", message, HOSTNAME_FIELD)
+    verified_domain = find_verified_domain(session, hostname)
+    if verified_domain and verified_domain.owner_id != owner.id:
+        raise create_domain_taken_error(hostname)
+    domain = Domain(owner_id=owner.id, hostname=hostname, verify_token=secrets.token_hex(12))
+    domain.schedule(FIRST_CHECK_DELAY)
+    session.add(domain)
+    try:
+        session.commit()
+    except IntegrityError as error:
+        message = f"The member has already added {hostname}."
+        raise ConflictError("domain_already_added", message, HOSTNAME_FIELD) from error
+    return domain
+
+
+def parse_custom_hostname(session: Session, text: str) -> str:
+    try:
+        hostname = parse_web_address(text, "hostname").hostname
+    except InvalidInputError as error:
+        raise InvalidInputError("hostname_invalid", error.message, HOSTNAME_FIELD) from error
+    if is_ip_address(hostname):
+        raise InvalidInputError("hostname_is_ip", "hostname is an IP address.", HOSTNAME_FIELD)
+    is_service_host = col(ServiceHost.hostname).in_(get_host_suffixes(hostname))
+    if session.exec(select(ServiceHost).where(is_service_host)).first():
+        message = f"{hostname} belongs to this service."
+        raise InvalidInputError("hostname_reserved", message, HOSTNAME_FIELD)
+    return hostname
+
+
+def create_domain_taken_error(hostname: str) -> ConflictError:
+    return ConflictError(
+        "domain_taken", f"Another account has verified {hostname}.", HOSTNAME_FIELD
+    )
+
+
+def list_domains(session: Session, owner: User) -> Sequence[Domain]:
+    return session.exec(
+        select(Domain).where(Domain.owner_id == owner.id).order_by(col(Domain.id))
+    ).all()
+
+
+def get_owned_domain(session: Session, owner: User, domain_id: int, lock: bool = False) -> Domain:
+    domain = session.get(Domain, domain_id, with_for_update=lock or None)
+    if domain is None or domain.owner_id != owner.id:
+        raise NotFoundError("domain_not_found", f"The member has no domain with id {domain_id}.")
+    return domain
+
+
+def find_verified_domain(session: Session, hostname: str) -> Domain | None:
+    return session.exec(
+        select(Domain).where(Domain.hostname == hostname, col(Domain.verified_at).is_not(None))
+    ).first()
+
+
+def remove_domain(session: Session, owner: User, domain_id: int) -> None:
+    domain = get_owned_domain(session, owner, domain_id, lock=True)
+    if domain.suspended_at:
+        raise ConflictError("domain_suspended", f"{domain.hostname} is suspended.")
+    link_ids = select(Link.id).where(match_owned_links(owner.id), Link.domain == domain.hostname)
+    if session.exec(link_ids.limit(1)).first():
+        raise ConflictError(
+            "domain_has_links", f"{domain.hostname} has links that are not deleted."
+        )
+    session.delete(domain)
+    session.commit()
+
+
+def set_domain_suspended(session: Session, hostname_text: str, is_suspended: bool) -> None:
+    hostname = parse_web_address(hostname_text, "hostname").hostname
+    domain = find_verified_domain(session, hostname)
+    if domain is None:
+        raise NotFoundError("domain_not_found", f"No account has verified {hostname}.")
+    domain.suspended_at = get_current_time() if is_suspended else None
+    notify_all_links_changed(session)
+    session.commit()
+
+
+def is_certificate_allowed(session: Session, hostname: str) -> bool:
+    if session.get(ServiceHost, hostname):
+        return True
+    domain = find_verified_domain(session, hostname)
+    return domain is not None and domain.status == DomainStatus.VERIFIED
+
+
+def build_domain_response(settings: Settings, domain: Domain) -> DomainResponse:
+    site_hostname = domain.hostname.removeprefix("www.")
+    has_alternative = domain.has_website and not site_hostname.startswith("go.")
+    return DomainResponse(
+        id=domain.id,
+        hostname=domain.hostname,
+        status=domain.status,
+        verify_record_name=get_verify_record_name(domain.hostname),
+        verify_token=domain.verify_token,
+        verified_at=domain.verified_at,
+        check_failure=domain.check_failure,
+        routing_target=settings.default_hostname,
+        is_routed=domain.is_routed,
+        suggested_hostname=f"go.{site_hostname}" if has_alternative else None,
+    )
