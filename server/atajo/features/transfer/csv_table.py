@@ -8,15 +8,13 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from itertools import islice
 
-from charset_normalizer import from_bytes
-
 from atajo.core.errors import InvalidInputError, PayloadTooLargeError
+from atajo.core.text_files import decode_text_file
 from atajo.features.transfer.csv_cells import unescape_cell
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 HEADER_SEARCH_ROW_COUNT = 20
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Tab is first so that a one-column file keeps the commas and semicolons of its URLs.
 DELIMITERS = "\t;,"
 URL_START_PATTERN = re.compile(r"https?://|[\w-]+(\.[\w-]+)+([/:?#]|$)", re.IGNORECASE)
@@ -108,13 +106,12 @@ def decode_file(content: bytes) -> str:
             f"The file is larger than {MAX_FILE_BYTES} bytes.",
             {"maxBytes": MAX_FILE_BYTES},
         )
-    # URLs look like noise to the default threshold, which would reject a correct decoding.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
-    if match is None or "\0" in str(match):
+    text = decode_text_file(content)
+    if text is None:
         raise InvalidInputError(
             "import_not_csv", "The file is not CSV text in UTF-8, UTF-16 or Windows-1252."
         )
-    return str(match)
+    return text
 
 
 def read_records(text: str, delimiter: str, is_strict: bool) -> Iterator[tuple[int, list[str]]]:
