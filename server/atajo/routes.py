@@ -7,7 +7,9 @@ from atajo.features.auth.router import router as auth_router
 from atajo.features.business.router import router as business_router
 from atajo.features.deletion.pages import router as deletion_pages
 from atajo.features.deletion.router import router as deletion_router
+from atajo.features.domains.pages import router as domains_pages
 from atajo.features.domains.router import router as domains_router
+from atajo.features.health.pages import router as health_pages
 from atajo.features.legal.pages import router as legal_pages
 from atajo.features.links.router import router as links_router
 from atajo.features.moderation.pages import router as moderation_pages
@@ -37,6 +39,8 @@ api_router.include_router(purchases_router)
 
 pages_router = APIRouter(prefix="/app", include_in_schema=False)
 pages_router.include_router(deletion_pages)
+pages_router.include_router(domains_pages)
+pages_router.include_router(health_pages)
 pages_router.include_router(legal_pages)
 pages_router.include_router(previews_pages)
 pages_router.include_router(moderation_pages)

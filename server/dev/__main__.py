@@ -10,6 +10,7 @@ import psycopg
 import typer
 
 from atajo.cli.environment import exit_with_error
+from atajo.core.logging_config import configure_logging
 from dev.databases import (
     create_temporary_database,
     describe_connection_error,
@@ -29,9 +30,7 @@ def run_dev_server(
         bool, typer.Option(help="Use a database that is dropped on exit.")
     ] = False,
 ) -> None:
-    logging.basicConfig(level=logging.WARNING)
-    # APScheduler warns whenever a job is still running at its next start time.
-    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    configure_logging(logging.WARNING)
     # SIGTERM unwinds the stack like Ctrl-C, so that a temporary database is dropped.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     is_offline = os.environ.get("DEV_OFFLINE") == "1"

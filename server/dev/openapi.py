@@ -13,7 +13,7 @@ OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 def write_openapi_file() -> None:
     settings = create_dev_settings(DEFAULT_DATABASE_URL, "https://atajo.example")
-    document = create_app(settings, create_fake_adapters(settings)).openapi()
+    document = create_app(settings, create_fake_adapters()).openapi()
     OPENAPI_PATH.write_text(json.dumps(document, indent=2) + "\n")
 
 

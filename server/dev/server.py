@@ -8,12 +8,13 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from atajo.adapters.page_fetcher import create_page_fetcher
+from atajo.adapters.dns import SystemDnsResolver
+from atajo.adapters.page_fetcher import GuardedPageFetcher
 from atajo.context import AppContext
 from atajo.core.settings import Settings
 from atajo.main import create_app
 from atajo.worker import create_scheduler
-from dev.controls import accounts, billing, domains
+from dev import controls
 from dev.fakes.container import create_fake_adapters
 
 LOOPBACK_ADDRESS = "127.0.0.1"
@@ -33,12 +34,11 @@ def find_lan_address() -> str:
 
 
 def create_dev_app(settings: Settings, is_offline: bool) -> FastAPI:
-    adapters = create_fake_adapters(settings)
+    adapters = create_fake_adapters()
     if not is_offline:
-        adapters = replace(adapters, page_fetcher=create_page_fetcher(settings))
+        adapters = replace(adapters, page_fetcher=GuardedPageFetcher(SystemDnsResolver()))
     app = create_app(settings, adapters)
-    for module in (accounts, billing, domains):
-        app.include_router(module.router, prefix="/app/dev", include_in_schema=False)
+    app.include_router(controls.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -62,8 +62,8 @@ def settings(database_url):
 
 
 @pytest.fixture
-def adapters(settings):
-    return create_fake_adapters(settings)
+def adapters():
+    return create_fake_adapters()
 
 
 @pytest.fixture

@@ -1,3 +1,52 @@
+"""Commands for users and support tickets. USER is an e-mail address, a username or an ID."""
+
 import typer
 
+from atajo.cli.environment import open_session
+from atajo.features.deletion.service import cancel_deletion
+from atajo.features.moderation.enforcement import set_user_suspended
+from atajo.features.support import service as support
+from atajo.features.users.lookup import get_user_by_identifier
+
 commands = typer.Typer()
+
+
+@commands.command("suspend-user")
+def suspend_user(user: str) -> None:
+    """Sign a user out, refuse their sign-in and stop their links."""
+    with open_session() as session:
+        set_user_suspended(session, get_user_by_identifier(session, user), True)
+    typer.echo(f"Suspended {user}.")
+
+
+@commands.command("restore-user")
+def restore_user(user: str) -> None:
+    """End a user's suspension."""
+    with open_session() as session:
+        set_user_suspended(session, get_user_by_identifier(session, user), False)
+    typer.echo(f"Restored {user}.")
+
+
+@commands.command("cancel-deletion")
+def cancel_user_deletion(user: str) -> None:
+    """Restore an account that awaits erasure, with its links and posts."""
+    with open_session() as session:
+        cancel_deletion(session, get_user_by_identifier(session, user))
+    typer.echo(f"Cancelled the deletion of {user}.")
+
+
+@commands.command("list-tickets")
+def list_tickets() -> None:
+    """List the open support tickets."""
+    with open_session() as session:
+        for ticket, user in support.list_open_tickets(session):
+            # repr() keeps a user's control characters away from the terminal.
+            typer.echo(f"{ticket.id}\t{ticket.created_at:%F}\t{user.email}\t{ticket.message!r}")
+
+
+@commands.command("resolve-ticket")
+def resolve_ticket(ticket_id: int) -> None:
+    """Close a support ticket."""
+    with open_session() as session:
+        support.close_ticket(session, ticket_id)
+    typer.echo(f"Closed ticket {ticket_id}.")

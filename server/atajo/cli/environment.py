@@ -7,6 +7,7 @@ from typing import NoReturn
 import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
 
 from atajo.adapters.container import create_adapters
 from atajo.context import AppContext, create_context
@@ -34,12 +35,19 @@ def load_settings() -> Settings:
 def open_context() -> Iterator[AppContext]:
     """Yield the production context. An expected failure ends the command with its message."""
     settings = load_settings()
-    context = create_context(settings, create_adapters(settings))
     try:
-        yield context
+        context = create_context(settings, create_adapters(settings))
+        try:
+            yield context
+        finally:
+            context.engine.dispose()
     except AppError as error:
         exit_with_error(error.message)
     except OperationalError as error:
         exit_with_error(f"The database at DATABASE_URL is unavailable: {error.orig}")
-    finally:
-        context.engine.dispose()
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    with open_context() as context, context.open_session() as session:
+        yield session

@@ -1,3 +1,24 @@
+from contextlib import nullcontext
+from pathlib import Path
+from typing import Annotated
+
 import typer
 
+from atajo.cli.environment import open_context
+from atajo.features.geoip.service import download_file, import_file
+
 commands = typer.Typer()
+
+
+@commands.command("import-geoip")
+def import_geoip(
+    file: Annotated[Path | None, typer.Argument(exists=True, dir_okay=False)] = None,
+) -> None:
+    """Load DB-IP City Lite from FILE (.csv or .csv.gz), or download the current file."""
+    with (
+        open_context() as context,
+        nullcontext(file) if file else download_file(context.adapters.geoip_source) as path,
+        context.open_session() as session,
+    ):
+        range_count = import_file(session, path, lambda count: typer.echo(f"Read {count:,} ranges"))
+    typer.echo(f"Imported {range_count:,} ranges.")

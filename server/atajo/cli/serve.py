@@ -1,3 +1,59 @@
+import os
+import signal
+from tempfile import TemporaryDirectory
+from typing import Annotated, Any
+
 import typer
+import uvicorn
+
+from atajo.cli.environment import open_context
+from atajo.core.logging_config import configure_logging
+from atajo.core.metrics import MULTIPROCESS_DIRECTORY_VARIABLE
+from atajo.core.migrations import require_current_schema
+from atajo.worker import create_scheduler
 
 commands = typer.Typer()
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    "factory": True,
+    # An access log would hold visitors' addresses.
+    "access_log": False,
+    "server_header": False,
+    # A stalled request must not delay the final click flush until the process is killed.
+    "timeout_graceful_shutdown": 5,
+    "ws": "none",
+}
+
+
+@commands.command("serve")
+def run_server(
+    host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
+) -> None:
+    """Serve the API, the redirects and the web pages."""
+    with open_context() as context:
+        require_current_schema(context.engine)
+    with TemporaryDirectory(prefix="atajo-metrics-") as metrics_directory:
+        if workers > 1:
+            os.environ[MULTIPROCESS_DIRECTORY_VARIABLE] = metrics_directory
+        uvicorn.run(
+            "atajo.main:create_production_app",
+            host=host,
+            port=port,
+            workers=workers,
+            **UVICORN_OPTIONS,
+        )
+
+
+@commands.command("worker")
+def run_worker() -> None:
+    """Run the jobs: mail, previews, checks, invoices, erasure and geolocation updates."""
+    configure_logging()
+    with open_context() as context:
+        require_current_schema(context.engine)
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, lambda *_: context.shutdown_event.set())
+        scheduler = create_scheduler(context)
+        scheduler.start()
+        typer.echo("The worker is running.")
+        context.shutdown_event.wait()
+        scheduler.shutdown()

@@ -3,19 +3,22 @@
 from typing import Any
 
 from atajo.core.settings import Settings
-from dev.settings.accounts import get_account_settings
-from dev.settings.billing import get_billing_settings
 
 DEV_SECRET_KEY = "atajo-development-secret-key-not-for-production"
+DEV_ISSUER = {
+    "ruc": "1790011674001",
+    "legal_name": "Atajo Enlaces S.A.S.",
+    "address": "Av. Amazonas N34-120, Quito",
+    "environment": "test",
+}
 
 
 def create_dev_settings(database_url: str, short_base_url: str, **overrides: Any) -> Settings:
-    values = {
+    values: dict[str, Any] = {
         "database_url": database_url,
         "short_base_url": short_base_url,
         "secret_key": DEV_SECRET_KEY,
-        **get_account_settings(),
-        **get_billing_settings(),
-        **overrides,
+        "support_email": "support@atajo.example",
+        "issuer": DEV_ISSUER,
     }
-    return Settings(**values)
+    return Settings(**values | overrides)

@@ -1,5 +1,0 @@
-from atajo.context import AppContext
-
-
-def seed_business(context: AppContext) -> None:
-    pass

@@ -1,5 +1,0 @@
-from atajo.context import AppContext
-
-
-def seed_links(context: AppContext) -> None:
-    pass

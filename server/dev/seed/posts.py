@@ -1,5 +1,0 @@
-from atajo.context import AppContext
-
-
-def seed_posts(context: AppContext) -> None:
-    pass

@@ -1,5 +1,0 @@
-from typing import Any
-
-
-def get_billing_settings() -> dict[str, Any]:
-    return {}
