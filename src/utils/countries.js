@@ -1,0 +1,42 @@
+import COUNTRY_NAMES from './countryNames.json';
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.codePointAt(0);
+
+function getNames(language) {
+  return COUNTRY_NAMES[language] ?? COUNTRY_NAMES.en;
+}
+
+function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+export function isCountryCode(code) {
+  return Object.hasOwn(COUNTRY_NAMES.en, code);
+}
+
+/** Returns the name for an ISO 3166-1 alpha-2 `code`, or the code itself if it is unknown. */
+export function getCountryName(code, language) {
+  return getNames(language)[code] ?? code;
+}
+
+export function getCountryFlag(code) {
+  return String.fromCodePoint(
+    ...[...code].map((letter) => letter.codePointAt(0) + REGIONAL_INDICATOR_OFFSET),
+  );
+}
+
+/**
+ * Returns `{code, name}` in the alphabetical order of `language`. `search` ignores case and
+ * accents, and also matches the English name.
+ */
+export function listCountries(language, search = '') {
+  const searchText = normalizeSearchText(search);
+  const isMatch = (name) => normalizeSearchText(name).includes(searchText);
+  return Object.entries(getNames(language))
+    .filter(([code, name]) => isMatch(name) || isMatch(COUNTRY_NAMES.en[code]))
+    .map(([code, name]) => ({ code, name }));
+}
