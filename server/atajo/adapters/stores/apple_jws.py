@@ -6,7 +6,7 @@ from typing import Any
 
 import jwt
 from cryptography import x509
-from cryptography.exceptions import InvalidSignature
+from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 
 from atajo.adapters.stores.protocol import create_invalid_purchase_error
 from atajo.core.clock import EPOCH
@@ -16,7 +16,9 @@ INTERMEDIATE_MARKER = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 VERIFICATION_ERRORS = (
     jwt.PyJWTError,
     InvalidSignature,
+    UnsupportedAlgorithm,
     x509.ExtensionNotFound,
+    x509.InvalidVersion,
     KeyError,
     TypeError,
     ValueError,

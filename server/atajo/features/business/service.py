@@ -22,6 +22,8 @@ KEYSET = Keyset([BusinessRequest.id], tuple[int], lambda request: (request.id,))
 def create_request(
     session: Session, settings: Settings, user: User, form: BusinessRequestCreate
 ) -> BusinessRequest:
+    if user.email is None:
+        raise InvalidInputError("email_required", "The account has no address for the reply.")
     request = BusinessRequest(user_id=user.id, country=form.country, message=form.message)
     if form.country == ECUADOR:
         request.tax_id = parse_tax_id(form.tax_id)
@@ -40,14 +42,16 @@ def create_request(
 def parse_tax_id(text: str) -> str:
     tax_id = normalize_tax_id(text)
     if tax_id is None:
-        raise InvalidInputError("tax_id_invalid", "taxId is no cédula or RUC.", {"field": "taxId"})
+        raise InvalidInputError(
+            "tax_id_invalid", "taxId is not a valid cédula or RUC.", {"field": "taxId"}
+        )
     return tax_id
 
 
 def require_line(text: str, field: str) -> str:
     line = collapse_whitespace(text)
     if not line:
-        raise InvalidInputError("required", f"{field} is required.", {"field": field})
+        raise InvalidInputError("field_required", f"{field} is required.", {"field": field})
     return line
 
 

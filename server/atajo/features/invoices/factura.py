@@ -34,12 +34,17 @@ def build_factura(issuer: IssuerSettings, invoice: Invoice) -> bytes:
     return bytes(etree.tostring(factura, xml_declaration=True, encoding="UTF-8"))
 
 
+def build_optional(tag: str, text: str | None) -> list[etree._Element]:
+    return [E(tag, text)] if text else []
+
+
 def build_issuer_block(issuer: IssuerSettings, invoice: Invoice) -> etree._Element:
     establishment, emission_point, sequence = invoice.number.split("-")
-    block = E.infoTributaria(
+    return E.infoTributaria(
         E.ambiente(ENVIRONMENT_CODES[invoice.environment]),
         E.tipoEmision(NORMAL_EMISSION_CODE),
         E.razonSocial(issuer.legal_name),
+        *build_optional("nombreComercial", issuer.trade_name),
         E.ruc(issuer.ruc),
         E.claveAcceso(invoice.access_key),
         E.codDoc(INVOICE_DOCUMENT_CODE),
@@ -47,16 +52,17 @@ def build_issuer_block(issuer: IssuerSettings, invoice: Invoice) -> etree._Eleme
         E.ptoEmi(emission_point),
         E.secuencial(sequence),
         E.dirMatriz(issuer.address),
+        *build_optional("agenteRetencion", issuer.withholding_agent_number),
+        *build_optional("contribuyenteRimpe", RIMPE_LEGEND if issuer.is_rimpe else None),
     )
-    if issuer.is_rimpe:
-        block.append(E.contribuyenteRimpe(RIMPE_LEGEND))
-    return block
 
 
 def build_totals_block(issuer: IssuerSettings, invoice: Invoice) -> etree._Element:
     is_cedula = len(invoice.buyer_tax_id) == CEDULA_LENGTH
     return E.infoFactura(
         E.fechaEmision(f"{invoice.issued_on:%d/%m/%Y}"),
+        *build_optional("dirEstablecimiento", issuer.branch_address),
+        *build_optional("contribuyenteEspecial", issuer.special_taxpayer_number),
         E.obligadoContabilidad("SI" if issuer.keeps_accounts else "NO"),
         E.tipoIdentificacionComprador(CEDULA_BUYER_CODE if is_cedula else RUC_BUYER_CODE),
         E.razonSocialComprador(invoice.buyer_name),

@@ -1,8 +1,14 @@
-"""The RIDE: an authorized invoice's printable form, in Spanish as SRI prescribes."""
+"""The RIDE: an authorized invoice's printable form, in Spanish as SRI prescribes.
+
+Its values come from the signed XML, so a later change of the issuer's settings cannot alter it.
+"""
 
 import io
+from datetime import datetime
+from decimal import Decimal
 from xml.sax.saxutils import escape
 
+from lxml import etree
 from reportlab.graphics.barcode.code128 import Code128
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
@@ -10,10 +16,7 @@ from reportlab.lib.units import mm
 from reportlab.platypus import Flowable, Paragraph, SimpleDocTemplate, Spacer, Table
 
 from atajo.core.clock import ECUADOR_TIME_ZONE
-from atajo.core.settings.billing import IssuerSettings
-from atajo.features.invoices.factura import PRODUCT_CODE, RIMPE_LEGEND, SOFTWARE_PROVIDER_FIELD
 from atajo.features.invoices.payment_methods import PAYMENT_METHOD_NAMES
-from atajo.models.invoice import Invoice
 
 BODY_STYLE = ParagraphStyle("body", fontName="Helvetica", fontSize=8.5, leading=13)
 HEADING_STYLE = ParagraphStyle(
@@ -26,78 +29,95 @@ BOX_STYLE = [
     ("TOPPADDING", (0, 0), (-1, -1), 6),
     ("BOTTOMPADDING", (0, 0), (-1, -1), 6),
 ]
-ENVIRONMENT_NAMES = {"test": "PRUEBAS", "production": "PRODUCCIÓN"}
+ENVIRONMENT_NAMES = {"1": "PRUEBAS", "2": "PRODUCCIÓN"}
+ISSUER_LABELS = {
+    "nombreComercial": "Nombre comercial",
+    "dirMatriz": "Dirección matriz",
+    "dirEstablecimiento": "Dirección sucursal",
+    "contribuyenteEspecial": "Contribuyente especial No.",
+    "obligadoContabilidad": "Obligado a llevar contabilidad",
+    "agenteRetencion": "Agente de retención, resolución No.",
+}
+BUYER_LABELS = {
+    "razonSocialComprador": "Razón social / Nombres y apellidos",
+    "identificacionComprador": "Identificación",
+    "direccionComprador": "Dirección",
+    "fechaEmision": "Fecha de emisión",
+}
+LINE_LABELS = {
+    "codigoPrincipal": "Código",
+    "cantidad": "Cantidad",
+    "descripcion": "Descripción",
+    "precioUnitario": "Precio unitario",
+    "descuento": "Descuento",
+    "precioTotalSinImpuesto": "Total",
+}
+
+# The text of each element of the factura, by tag. With one line, repeated tags have one value.
+Values = dict[str, str]
 
 
-def build_ride(issuer: IssuerSettings, invoice: Invoice) -> bytes:
-    header = [[build_issuer_block(issuer), build_document_block(issuer, invoice)]]
+def build_ride(signed_xml: bytes, authorized_at: datetime) -> bytes:
+    factura = etree.fromstring(signed_xml)
+    values = {element.tag: element.text for element in factura.iter()}
+    additional_fields = {
+        field.get("nombre"): field.text for field in factura.iter("campoAdicional")
+    }
+    title = f"FACTURA No. {values['estab']}-{values['ptoEmi']}-{values['secuencial']}"
+    header = [[build_issuer_block(values), build_document_block(values, title, authorized_at)]]
     blocks = [
         Table(header, [80 * mm, 100 * mm], style=BOX_STYLE),
-        Table([[build_buyer_block(invoice)]], [180 * mm], style=BOX_STYLE),
-        build_line_table(invoice),
-        build_totals_table(issuer, invoice),
+        Table([[build_fields(values, BUYER_LABELS)]], [180 * mm], style=BOX_STYLE),
+        build_line_table(values),
+        build_totals_table(values, additional_fields),
     ]
     output = io.BytesIO()
     document = SimpleDocTemplate(
-        output,
-        pagesize=A4,
-        title=f"Factura {invoice.number}",
-        leftMargin=12 * mm,
-        rightMargin=12 * mm,
+        output, pagesize=A4, title=title, leftMargin=12 * mm, rightMargin=12 * mm
     )
     document.build([item for block in blocks for item in (block, Spacer(0, 5 * mm))])
     return output.getvalue()
 
 
 def build_field(label: str, value: str) -> Flowable:
-    return Paragraph(f"<b>{label}:</b> {escape(value)}", BODY_STYLE)
+    return Paragraph(f"<b>{escape(label)}:</b> {escape(value)}", BODY_STYLE)
 
 
-def build_issuer_block(issuer: IssuerSettings) -> list[Flowable]:
+def build_fields(values: Values, labels: dict[str, str]) -> list[Flowable]:
+    return [build_field(label, values[tag]) for tag, label in labels.items() if tag in values]
+
+
+def build_issuer_block(values: Values) -> list[Flowable]:
     return [
-        Paragraph(escape(issuer.legal_name), HEADING_STYLE),
-        build_field("Dirección matriz", issuer.address),
-        build_field("Obligado a llevar contabilidad", "SI" if issuer.keeps_accounts else "NO"),
-        Paragraph(RIMPE_LEGEND if issuer.is_rimpe else "", BODY_STYLE),
+        Paragraph(escape(values["razonSocial"]), HEADING_STYLE),
+        *build_fields(values, ISSUER_LABELS),
+        Paragraph(values.get("contribuyenteRimpe", ""), BODY_STYLE),
     ]
 
 
-def build_document_block(issuer: IssuerSettings, invoice: Invoice) -> list[Flowable]:
-    authorized_at = invoice.authorized_at and invoice.authorized_at.astimezone(ECUADOR_TIME_ZONE)
+def build_document_block(values: Values, title: str, authorized_at: datetime) -> list[Flowable]:
+    local_time = authorized_at.astimezone(ECUADOR_TIME_ZONE)
     return [
-        Paragraph(f"FACTURA No. {invoice.number}", HEADING_STYLE),
-        build_field("RUC", issuer.ruc),
-        build_field("Número de autorización y clave de acceso", invoice.access_key),
-        build_field("Fecha de autorización", f"{authorized_at:%d/%m/%Y %H:%M:%S}"),
-        build_field("Ambiente", ENVIRONMENT_NAMES[invoice.environment]),
+        Paragraph(title, HEADING_STYLE),
+        build_field("RUC", values["ruc"]),
+        build_field("Número de autorización y clave de acceso", values["claveAcceso"]),
+        build_field("Fecha de autorización", f"{local_time:%d/%m/%Y %H:%M:%S}"),
+        build_field("Ambiente", ENVIRONMENT_NAMES[values["ambiente"]]),
         build_field("Emisión", "NORMAL"),
         Spacer(0, 3 * mm),
-        Code128(invoice.access_key, barHeight=12 * mm, barWidth=0.27 * mm, quiet=False),
+        Code128(
+            values["claveAcceso"],
+            barHeight=12 * mm,
+            barWidth=0.27 * mm,
+            lquiet=3 * mm,
+            rquiet=3 * mm,
+        ),
     ]
 
 
-def build_buyer_block(invoice: Invoice) -> list[Flowable]:
-    return [
-        build_field("Razón social / Nombres y apellidos", invoice.buyer_name),
-        build_field("Identificación", invoice.buyer_tax_id),
-        build_field("Dirección", invoice.buyer_address),
-        build_field("Fecha de emisión", f"{invoice.issued_on:%d/%m/%Y}"),
-    ]
-
-
-def build_line_table(invoice: Invoice) -> Flowable:
-    price = f"{invoice.subtotal:.2f}"
-    rows = [
-        ["Código", "Cantidad", "Descripción", "Precio unitario", "Descuento", "Total"],
-        [
-            PRODUCT_CODE,
-            "1",
-            Paragraph(escape(invoice.description), BODY_STYLE),
-            price,
-            "0.00",
-            price,
-        ],
-    ]
+def build_line_table(values: Values) -> Flowable:
+    cells = values | {"descripcion": Paragraph(escape(values["descripcion"]), BODY_STYLE)}
+    rows = [list(LINE_LABELS.values()), [cells[tag] for tag in LINE_LABELS]]
     style = [
         *BOX_STYLE,
         ("BACKGROUND", (0, 0), (-1, 0), "#DFF1E3"),
@@ -106,19 +126,21 @@ def build_line_table(invoice: Invoice) -> Flowable:
     return Table(rows, [width * mm for width in (18, 18, 70, 27, 22, 25)], style=style)
 
 
-def build_totals_table(issuer: IssuerSettings, invoice: Invoice) -> Flowable:
-    payment = f"{PAYMENT_METHOD_NAMES[invoice.payment_code]}, USD {invoice.total:.2f}"
-    notes = [build_field("Forma de pago", payment)]
-    if issuer.software_provider_ruc:
-        notes.append(build_field(SOFTWARE_PROVIDER_FIELD, issuer.software_provider_ruc))
-    rate = f"{invoice.iva_percent.normalize():f}%"
+def build_totals_table(values: Values, additional_fields: dict[str, str]) -> Flowable:
+    payment = f"{PAYMENT_METHOD_NAMES[values['formaPago']]}, USD {values['total']}"
+    notes = {"Forma de pago": payment} | additional_fields
+    rate = f"{Decimal(values['tarifa']).normalize():f}%"
     rows = [
-        [notes, f"Subtotal {rate}", f"{invoice.subtotal:.2f}"],
-        ["", "Subtotal sin impuestos", f"{invoice.subtotal:.2f}"],
-        ["", "Descuento", "0.00"],
-        ["", f"IVA {rate}", f"{invoice.iva_amount:.2f}"],
-        ["", "Propina", "0.00"],
-        ["", "Valor total (USD)", f"{invoice.total:.2f}"],
+        [
+            list(map(build_field, notes, notes.values())),
+            f"Subtotal {rate}",
+            values["baseImponible"],
+        ],
+        ["", "Subtotal sin impuestos", values["totalSinImpuestos"]],
+        ["", "Descuento", values["totalDescuento"]],
+        ["", f"IVA {rate}", values["valor"]],
+        ["", "Propina", values["propina"]],
+        ["", "Valor total (USD)", values["importeTotal"]],
     ]
     style = [
         *BOX_STYLE,

@@ -1,25 +1,20 @@
-"""What an operator does: number an invoice once, and correct it after a rejection."""
+"""Numbers invoices and reads them back."""
 
 import re
 from collections.abc import Sequence
-from datetime import timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from sqlmodel import Session, col, func, select
 
 from atajo.core.clock import ECUADOR_TIME_ZONE, get_current_time
 from atajo.core.database import AdvisoryLock, acquire_lock
 from atajo.core.errors import ConflictError, InvalidInputError, NotFoundError
-from atajo.core.settings.billing import IssuerSettings
+from atajo.core.settings.billing import MAX_INVOICE_TEXT_LENGTH, IssuerSettings
 from atajo.core.text import collapse_whitespace
-from atajo.features.business.service import get_request, parse_tax_id
+from atajo.features.business.service import get_request
 from atajo.features.invoices.access_keys import generate_access_key
 from atajo.features.invoices.payment_methods import BANK_TRANSFER_CODE, PAYMENT_METHOD_NAMES
-from atajo.models.invoice import Invoice, InvoiceStatus
-
-IVA_RATE_CODES = {Decimal(0): "0", Decimal(5): "5", Decimal(13): "10", Decimal(15): "4"}
-MAX_TEXT_LENGTH = 300
-CENT = Decimal("0.01")
+from atajo.models.invoice import Invoice
 
 
 def issue_invoice(
@@ -33,7 +28,9 @@ def issue_invoice(
     """Take the next number. `amount` is in USD, before IVA."""
     acquire_lock(session.connection(), AdvisoryLock.INVOICE_NUMBERING)
     request = get_request(session, request_id)
-    if existing_invoice := find_request_invoice(session, request_id):
+    if existing_invoice := session.exec(
+        select(Invoice).filter_by(business_request_id=request_id)
+    ).first():
         message = f"Request {request_id} already has invoice {existing_invoice.number}."
         raise ConflictError("already_invoiced", message)
     if not (request.tax_id and request.legal_name and request.address):
@@ -58,41 +55,29 @@ def issue_invoice(
         description=parse_invoice_text(description, "description"),
         payment_code=payment_code,
         subtotal=parse_amount(amount),
+        iva_percent=issuer.iva_percent,
+        iva_rate_code=issuer.iva_rate_code,
     )
-    apply_iva(issuer, invoice)
     session.add(invoice)
     session.commit()
     return invoice
 
 
-def resubmit_invoice(
-    session: Session, issuer: IssuerSettings, request_id: int, tax_id: str | None, name: str | None
-) -> Invoice:
-    """Sign and send a rejected invoice again, with the same number and access key."""
-    invoice = find_request_invoice(session, request_id)
-    if invoice is None:
-        raise NotFoundError("invoice_not_found", f"Request {request_id} has no invoice.")
-    if invoice.status != InvoiceStatus.REJECTED:
-        raise ConflictError("not_rejected", f"Invoice {invoice.number} is {invoice.status}.")
-    if tax_id:
-        invoice.buyer_tax_id = parse_tax_id(tax_id)
-    if name:
-        invoice.buyer_name = parse_invoice_text(name, "legal name")
-    apply_iva(issuer, invoice)
-    invoice.status = InvoiceStatus.DRAFT
-    invoice.rejection_reason = invoice.delay_reported_at = None
-    invoice.schedule(timedelta())
-    session.commit()
-    return invoice
+def get_invoice(session: Session, issuer: IssuerSettings, number: str) -> Invoice:
+    """`number` has the form 001-001-000000123, and is unique within the issuer's environment."""
+    if match := re.fullmatch(r"([0-9]{3}-[0-9]{3})-([0-9]{1,9})", number):
+        statement = select(Invoice).filter_by(
+            environment=issuer.environment, series=match[1], sequence_number=int(match[2])
+        )
+        if invoice := session.exec(statement).first():
+            return invoice
+    raise NotFoundError(
+        "invoice_not_found", f"No {issuer.environment} invoice has number {number!r}."
+    )
 
 
 def list_invoices(session: Session) -> Sequence[Invoice]:
     return session.exec(select(Invoice).order_by(col(Invoice.id))).all()
-
-
-def find_request_invoice(session: Session, request_id: int) -> Invoice | None:
-    statement = select(Invoice).where(Invoice.business_request_id == request_id)
-    return session.exec(statement.with_for_update()).first()
 
 
 def get_next_sequence_number(session: Session, issuer: IssuerSettings, series: str) -> int:
@@ -104,16 +89,6 @@ def get_next_sequence_number(session: Session, issuer: IssuerSettings, series: s
     return max((last_number or 0) + 1, issuer.first_sequence_number)
 
 
-def apply_iva(issuer: IssuerSettings, invoice: Invoice) -> None:
-    rate_code = issuer.iva_rate_code or IVA_RATE_CODES.get(issuer.iva_percent)
-    if rate_code is None:
-        message = f"Set ISSUER_IVA_RATE_CODE to SRI's code for {issuer.iva_percent}% IVA."
-        raise InvalidInputError("iva_rate_unknown", message)
-    invoice.iva_percent = issuer.iva_percent
-    invoice.iva_rate_code = rate_code
-    invoice.iva_amount = (invoice.subtotal * issuer.iva_percent / 100).quantize(CENT, ROUND_HALF_UP)
-
-
 def parse_amount(text: str) -> Decimal:
     if not re.fullmatch(r"[0-9]{1,9}(\.[0-9]{1,2})?", text) or Decimal(text) == 0:
         message = f"amount must be positive with up to two decimals, such as 120.50; got {text!r}."
@@ -123,8 +98,8 @@ def parse_amount(text: str) -> Decimal:
 
 def parse_invoice_text(text: str, field: str) -> str:
     line = collapse_whitespace(text)
-    if not 0 < len(line) <= MAX_TEXT_LENGTH:
+    if not 0 < len(line) <= MAX_INVOICE_TEXT_LENGTH:
         raise InvalidInputError(
-            "text_invalid", f"{field} must have 1 to {MAX_TEXT_LENGTH} characters."
+            "text_invalid", f"{field} must have 1 to {MAX_INVOICE_TEXT_LENGTH} characters."
         )
     return line

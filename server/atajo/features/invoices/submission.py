@@ -1,16 +1,17 @@
 """Advances an invoice by one step. Each step commits first, so a retry resends the same bytes."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from atajo.adapters.sri.protocol import Authorization, SriClient, SriMessage
-from atajo.core.clock import get_current_time
+from atajo.core.clock import EPOCH, get_current_time
+from atajo.core.errors import UnavailableError
 from atajo.core.settings import Settings
 from atajo.core.settings.billing import IssuerSettings
 from atajo.features.invoices.factura import build_factura
-from atajo.features.invoices.ride import build_ride
+from atajo.features.invoices.files import build_invoice_files
 from atajo.features.mail.outbox import enqueue_member_mail, enqueue_team_mail
 from atajo.models.business import BusinessRequest, BusinessRequestStatus
 from atajo.models.invoice import Invoice, InvoiceStatus
@@ -21,6 +22,10 @@ MAX_EXPECTED_DELAY = timedelta(hours=24)
 # 43: the access key is registered. 70: it is being processed.
 ALREADY_RECEIVED_CODES = {"43", "70"}
 INTERNAL_ERROR_CODE = "50"
+
+
+def get_precedence(decision: Authorization) -> tuple[bool, datetime]:
+    return decision.is_authorized, decision.decided_at or EPOCH
 
 
 @dataclass(frozen=True)
@@ -38,63 +43,70 @@ class InvoiceSubmission:
             return
         self.report_long_delay()
         decision = self.find_decision()
-        if decision and decision.is_authorized:
-            self.authorize(decision)
-        elif decision:
-            self.reject(decision.errors)
+        if decision is not None:
+            self.apply_decision(decision)
         elif self.invoice.status == InvoiceStatus.SUBMITTED:
             self.submit()
 
     def sign(self) -> None:
         self.invoice.signed_xml = self.sri_client.sign(build_factura(self.issuer, self.invoice))
-        self.invoice.signed_at = get_current_time().replace(microsecond=0)
+        self.invoice.signed_at = get_current_time()
         self.invoice.status = InvoiceStatus.SUBMITTED
         self.session.commit()
 
     def submit(self) -> None:
-        reception = self.sri_client.submit(self.invoice.signed_xml or b"")
+        assert self.invoice.signed_xml is not None
+        reception = self.sri_client.submit(self.invoice.signed_xml)
         codes = {error.code for error in reception.errors}
         if reception.is_received or codes & ALREADY_RECEIVED_CODES:
             self.invoice.status = InvoiceStatus.RECEIVED
             self.invoice.schedule(FIRST_POLL_DELAY)
             self.session.commit()
-        elif INTERNAL_ERROR_CODE not in codes:
+        elif INTERNAL_ERROR_CODE in codes:
+            raise UnavailableError("sri_unavailable", "SRI reported an internal error (code 50).")
+        elif decision := self.find_decision():
+            # SRI also returns a repeated document if it decided on the first copy in the meantime.
+            self.apply_decision(decision)
+        else:
             self.reject(reception.errors)
 
     def find_decision(self) -> Authorization | None:
-        """A rejection from before the current signature concerns an earlier submission."""
-        signed_at = self.invoice.signed_at or get_current_time()
-        decisions = [
-            decision
-            for decision in self.sri_client.get_authorizations(self.invoice.access_key)
-            if decision.is_authorized or (decision.decided_at or signed_at) >= signed_at
-        ]
-        return max(decisions, key=lambda decision: decision.is_authorized, default=None)
+        """SRI keeps listing its refusals of earlier submissions, so those are skipped."""
+        decisions = self.sri_client.get_authorizations(self.invoice.access_key)
+        new_decisions = [decision for decision in decisions if self.is_new(decision)]
+        return max(new_decisions, key=get_precedence, default=None)
+
+    def is_new(self, decision: Authorization) -> bool:
+        refused_at = self.invoice.refused_at
+        if decision.is_authorized or refused_at is None or decision.decided_at is None:
+            return True
+        return decision.decided_at > refused_at
+
+    def apply_decision(self, decision: Authorization) -> None:
+        if decision.is_authorized:
+            self.authorize(decision)
+        else:
+            self.invoice.refused_at = decision.decided_at
+            self.reject(decision.errors)
 
     def authorize(self, decision: Authorization) -> None:
-        invoice = self.invoice
-        self.session.refresh(invoice, with_for_update=True)
-        if invoice.status == InvoiceStatus.AUTHORIZED:
-            return
-        invoice.status = InvoiceStatus.AUTHORIZED
-        invoice.authorized_at = decision.decided_at or get_current_time()
-        invoice.next_attempt_at = None
-        if invoice.business_request_id is not None:
-            self.deliver(self.session.get_one(BusinessRequest, invoice.business_request_id))
+        self.invoice.status = InvoiceStatus.AUTHORIZED
+        self.invoice.authorized_at = decision.decided_at or get_current_time()
+        self.invoice.next_attempt_at = None
+        statement = (
+            select(BusinessRequest, User).select_from(Invoice).join(BusinessRequest).join(User)
+        )
+        # Nothing is found if the buyer's account has been erased.
+        if row := self.session.exec(statement.where(Invoice.id == self.invoice.id)).first():
+            self.deliver(*row)
         self.session.commit()
 
-    def deliver(self, request: BusinessRequest) -> None:
+    def deliver(self, request: BusinessRequest, buyer: User) -> None:
         number = self.invoice.number
         request.status = BusinessRequestStatus.INVOICED
         request.invoice_number = number
-        attachments = {
-            f"factura-{number}.xml": self.invoice.signed_xml or b"",
-            f"factura-{number}.pdf": build_ride(self.issuer, self.invoice),
-        }
-        buyer = self.session.get_one(User, request.user_id)
-        enqueue_member_mail(
-            self.session, buyer, "invoice", {"number": number}, attachments=attachments
-        )
+        files = build_invoice_files(self.invoice)
+        enqueue_member_mail(self.session, buyer, "invoice", {"number": number}, attachments=files)
 
     def reject(self, errors: list[SriMessage]) -> None:
         self.invoice.status = InvoiceStatus.REJECTED

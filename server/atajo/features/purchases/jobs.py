@@ -20,7 +20,9 @@ def recheck_entitlement(context: AppContext, claimed: Entitlement) -> None:
     purchase = store_client.verify(claimed.product_id, claimed.purchase_token)
     with context.open_session() as session:
         key = (claimed.platform, claimed.purchase_id)
-        entitlement = session.get_one(Entitlement, key, with_for_update=True)
+        entitlement = session.get(Entitlement, key, with_for_update=True)
+        if entitlement is None:
+            return  # Its account was erased during the check.
         entitlement.checked_at = get_current_time()
         if purchase.state == PurchaseState.REFUNDED:
             entitlement.is_active = False

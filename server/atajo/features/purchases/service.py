@@ -57,5 +57,9 @@ def verify_purchase(
 
 
 def update_ad_free(session: Session, user_ids: set[UUID]) -> None:
+    """Derive `ad_free` from the entitlements. The lock comes first, in a statement of its own,
+    so that the update sees an entitlement that a concurrent transaction has just committed."""
+    locked_users = select(User.id).where(col(User.id).in_(user_ids)).order_by(col(User.id))
+    session.exec(locked_users.with_for_update(key_share=True))
     is_entitled = exists().where(col(Entitlement.user_id) == User.id, col(Entitlement.is_active))
     session.exec(update(User).where(col(User.id).in_(user_ids)).values(ad_free=is_entitled))

@@ -71,6 +71,7 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("business_request_id", sa.BigInteger(), nullable=True),
         sa.Column("environment", sa.String(), nullable=False),
         sa.Column("series", sa.String(), nullable=False),
@@ -85,7 +86,6 @@ def upgrade() -> None:
         sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("iva_percent", sa.Numeric(precision=4, scale=2), nullable=False),
         sa.Column("iva_rate_code", sa.String(), nullable=False),
-        sa.Column("iva_amount", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -94,6 +94,7 @@ def upgrade() -> None:
                 "received",
                 "authorized",
                 "rejected",
+                "discarded",
                 name="invoicestatus",
                 native_enum=False,
                 length=32,
@@ -104,6 +105,7 @@ def upgrade() -> None:
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("authorized_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column("refused_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delay_reported_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["business_request_id"],
