@@ -21,21 +21,24 @@ REQUEST_HEADERS = {
     "Accept-Encoding": "gzip",
 }
 GLOBAL_UNICAST_IPV6 = ipaddress.ip_network("2000::/3")
+# Cloud platforms serve instance metadata in these, and `is_global` accepts them.
+PLATFORM_NETWORKS = [ipaddress.ip_network("192.0.0.0/24"), ipaddress.ip_network("168.63.129.16/32")]
 GZIP_WINDOW_BITS = zlib.MAX_WBITS | 16
 
 get_ssl_context = cache(httpx.create_ssl_context)
 
 
 class FetchError(Exception):
-    pass
+    """No response was read: the URL was refused, or the request failed or timed out."""
 
 
 class UnknownHostError(FetchError):
-    pass
+    """DNS answered that the host has no address."""
 
 
 @dataclass(frozen=True)
 class FetchedPage:
+    # The URL that answered, after any redirects.
     url: str
     status_code: int
     media_type: str
@@ -48,21 +51,21 @@ class PageFetcher(Protocol):
     def fetch(self, url: str, max_bytes: int) -> FetchedPage: ...
 
 
-def create_transport() -> httpx.AsyncBaseTransport:
+def create_http_transport() -> httpx.AsyncBaseTransport:
     return httpx.AsyncHTTPTransport(verify=get_ssl_context())
 
 
 @dataclass(frozen=True)
 class GuardedPageFetcher:
     resolver: DnsResolver
-    create_transport: Callable[[], httpx.AsyncBaseTransport] = create_transport
+    create_transport: Callable[[], httpx.AsyncBaseTransport] = create_http_transport
     timeout_seconds: float = FETCH_TIMEOUT_SECONDS
 
     def fetch(self, url: str, max_bytes: int) -> FetchedPage:
         """Runs an event loop: httpx's own timeouts restart with every byte that arrives."""
         try:
-            fetch = self.follow_redirects(httpx.URL(url), max_bytes)
-            return asyncio.run(asyncio.wait_for(fetch, self.timeout_seconds))
+            coroutine = self.follow_redirects(httpx.URL(url), max_bytes)
+            return asyncio.run(asyncio.wait_for(coroutine, self.timeout_seconds))
         except (
             httpx.HTTPError,
             httpx.InvalidURL,
@@ -71,7 +74,7 @@ class GuardedPageFetcher:
             ValueError,
             zlib.error,
         ) as error:
-            raise FetchError(type(error).__name__) from error
+            raise FetchError(f"The request failed with {type(error).__name__}.") from error
 
     async def follow_redirects(self, url: httpx.URL, max_bytes: int) -> FetchedPage:
         for _ in range(1 + MAX_REDIRECT_COUNT):
@@ -100,7 +103,7 @@ class GuardedPageFetcher:
             [hostname] if is_ip_address(hostname) else resolve_addresses(self.resolver, hostname)
         )
         if not addresses:
-            raise UnknownHostError(hostname)
+            raise UnknownHostError(f"{hostname} has no address.")
         if not all(map(is_public_address, addresses)):
             raise FetchError(f"{hostname} has an address that is not public.")
         return httpx.Request(
@@ -117,7 +120,8 @@ def is_public_address(text: str) -> bool:
         # Mapped, NAT64, 6to4 and Teredo addresses can embed a private IPv4 address.
         is_native = address in GLOBAL_UNICAST_IPV6 and not (address.sixtofour or address.teredo)
         return is_native and address.is_global
-    return address.is_global and not address.is_multicast
+    is_platform_address = any(address in network for network in PLATFORM_NETWORKS)
+    return address.is_global and not address.is_multicast and not is_platform_address
 
 
 async def read_body(response: httpx.Response, max_bytes: int) -> bytes:

@@ -1,7 +1,11 @@
+import zlib
 from html import escape
-from urllib.parse import unquote, urlsplit
+from urllib.parse import quote, unquote, urlsplit
 
 from atajo.adapters.page_fetcher import FetchedPage, FetchError
+from dev.seed.pictures import draw_landscape
+
+PICTURE_DIRECTORY = "/pictures/"
 
 
 class FakePageFetcher:
@@ -13,13 +17,19 @@ class FakePageFetcher:
 
     def fetch(self, url: str, max_bytes: int) -> FetchedPage:
         self.requested_urls.append(url)
-        response = self.responses.get(url) or build_default_page(url)
+        response = self.responses.get(url) or build_default_response(url)
         if isinstance(response, FetchError):
             raise response
         return response
 
 
-def build_default_page(url: str) -> FetchedPage:
-    segment = unquote(urlsplit(url).path.rstrip("/").rpartition("/")[2])
-    html = f"<title>{escape(segment.replace('-', ' ').capitalize())}</title>"
+def build_default_response(url: str) -> FetchedPage:
+    path = urlsplit(url).path
+    if path.startswith(PICTURE_DIRECTORY):
+        return FetchedPage(url, 200, "image/png", None, draw_landscape(zlib.crc32(url.encode())))
+    segment = unquote(path.rstrip("/").rpartition("/")[2])
+    html = (
+        f"<title>{escape(segment.replace('-', ' ').capitalize())}</title>"
+        f'<meta property="og:image" content="{PICTURE_DIRECTORY}{quote(segment)}.png">'
+    )
     return FetchedPage(url, 200, "text/html", "utf-8", html.encode())

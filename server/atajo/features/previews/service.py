@@ -2,11 +2,11 @@ import secrets
 from dataclasses import dataclass
 
 import httpx
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from atajo.adapters.page_fetcher import FetchError, PageFetcher
 from atajo.core.errors import NotFoundError
-from atajo.features.previews.metadata import parse_metadata
+from atajo.features.previews.metadata import build_favicon_url, parse_metadata
 from atajo.features.previews.thumbnails import create_thumbnail
 from atajo.models.link import Link
 from atajo.models.preview import Thumbnail
@@ -25,7 +25,8 @@ class Preview:
 def fetch_preview(fetcher: PageFetcher, url: str) -> Preview:
     """Raises FetchError for a failure that a retry may overcome."""
     page = fetcher.fetch(url, MAX_PAGE_BYTES)
-    if httpx.codes.is_server_error(page.status_code):
+    is_rate_limited = page.status_code == httpx.codes.TOO_MANY_REQUESTS
+    if is_rate_limited or httpx.codes.is_server_error(page.status_code):
         raise FetchError(f"The destination answered {page.status_code}.")
     if not httpx.codes.is_success(page.status_code):
         return Preview()
@@ -33,8 +34,8 @@ def fetch_preview(fetcher: PageFetcher, url: str) -> Preview:
         metadata = parse_metadata(page)
         return Preview(metadata.title, fetch_first_thumbnail(fetcher, metadata.image_urls))
     image_urls = [page.url] if page.media_type.startswith("image/") else []
-    icon_url = str(httpx.URL(page.url).join("/favicon.ico"))
-    return Preview(thumbnail=fetch_first_thumbnail(fetcher, [*image_urls, icon_url]))
+    image_urls.append(build_favicon_url(page.url))
+    return Preview(thumbnail=fetch_first_thumbnail(fetcher, image_urls))
 
 
 def fetch_first_thumbnail(fetcher: PageFetcher, image_urls: list[str]) -> bytes | None:
@@ -57,8 +58,11 @@ def apply_preview(session: Session, link: Link, preview: Preview) -> None:
 
 
 def get_thumbnail_content(session: Session, key: str) -> bytes:
-    statement = select(Thumbnail.content).join(Link).where(Thumbnail.key == key)
-    content = session.exec(statement.where(Link.thumbnail_key == key)).first()
+    content = session.exec(
+        select(Thumbnail.content)
+        .join(Link)
+        .where(Thumbnail.key == key, Link.thumbnail_key == key, col(Link.deleted_at).is_(None))
+    ).first()
     if content is None:
         raise NotFoundError("thumbnail_not_found", "No thumbnail has this key.")
     return content

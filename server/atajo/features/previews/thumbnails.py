@@ -1,4 +1,5 @@
 import io
+from threading import BoundedSemaphore
 
 from PIL import Image, ImageOps
 
@@ -8,6 +9,8 @@ MAX_PIXEL_COUNT = 12_000_000
 # Anything smaller is a tracking pixel, or an icon that would be a blur.
 MIN_SIDE_PIXELS = 32
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "GIF", "ICO"]
+# A decoded image of MAX_PIXEL_COUNT takes 48 MB per copy, so few threads may decode at once.
+DECODER_SEMAPHORE = BoundedSemaphore(2)
 
 # Pillow refuses twice this many pixels, also in a frame that it decodes while opening an icon.
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -16,7 +19,7 @@ Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 def create_thumbnail(content: bytes) -> bytes | None:
     """Return a square WebP, or None if `content` is not a usable image."""
     try:
-        with Image.open(io.BytesIO(content), formats=IMAGE_FORMATS) as image:
+        with DECODER_SEMAPHORE, Image.open(io.BytesIO(content), formats=IMAGE_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT or min(image.size) < MIN_SIDE_PIXELS:
                 return None
             image.draft("RGB", THUMBNAIL_SIZE)
