@@ -4,6 +4,7 @@ from itertools import count
 from urllib.parse import urlsplit
 
 from atajo.core.clock import get_current_time
+from atajo.core.hostnames import get_host_suffixes
 from atajo.features.auth.sessions import create_session_token
 from atajo.models.domain import Domain
 from atajo.models.link import Link, LinkCounter
@@ -32,10 +33,9 @@ def create_auth_headers(session, settings, user):
 
 
 def create_link(session, owner, click_count=0, long_url="https://example.org/page", **columns):
-    labels = urlsplit(long_url).hostname.split(".")
     defaults = {
         "slug": f"link{next(sequence)}",
-        "destination_hosts": [".".join(labels[index:]) for index in range(len(labels))],
+        "destination_hosts": get_host_suffixes(urlsplit(long_url).hostname),
     }
     link = save_row(session, Link(owner_id=owner.id, long_url=long_url, **defaults | columns))
     save_row(session, LinkCounter(link_id=link.id, owner_id=owner.id, click_count=click_count))

@@ -12,7 +12,7 @@ MAX_URL_LENGTH = 2048
 MAX_PORT = 65535
 # Whitespace, and the zero-width and direction marks that messengers put around copied text.
 PADDING = string.whitespace + "\u00a0\u200b\u200e\u200f\u202a\u202c\u2066\u2069\u3000\ufeff"
-CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029]")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029\ud800-\udfff]")
 URL_PATTERN = re.compile(
     r"""
     (?: (?P<scheme> [a-z][a-z0-9+.-]* ) : (?! \d+ (?:[/?\#]|$) ) )?  # not "example.com:8080"

@@ -10,6 +10,13 @@ from atajo.models.base import define_identity_key, define_link_key
 
 # `Link.domain` of a link on SHORT_BASE_URL, whichever host that setting names.
 DEFAULT_DOMAIN = ""
+# The accents that NFD separates from Latin letters, as a PostgreSQL regular expression.
+ACCENT_PATTERN = r"[\u0300-\u036f]"
+# Lowercase and without accents. No search contains a newline, so none matches across two fields.
+SEARCH_TEXT_SQL = (
+    f"lower(regexp_replace(normalize(coalesce(title, ''), NFD), '{ACCENT_PATTERN}', '', 'g')"
+    " || chr(10) || slug || chr(10) || long_url)"
+)
 
 
 class Link(SQLModel, table=True):
@@ -74,13 +81,7 @@ class Link(SQLModel, table=True):
     idempotency_key: str | None = None
     search_text: str = Field(
         default=None,
-        sa_column=Column(
-            Text,
-            Computed(
-                "lower(coalesce(title, '') || ' ' || slug || ' ' || long_url)", persisted=True
-            ),
-            nullable=False,
-        ),
+        sa_column=Column(Text, Computed(SEARCH_TEXT_SQL, persisted=True), nullable=False),
     )
     # NULL while the link is private.
     published_at: datetime | None = None
@@ -97,8 +98,11 @@ class LinkCounter(SQLModel, table=True):
     """The click total, apart from `links` so that a click never rewrites the search index."""
 
     __tablename__ = "link_counters"
+    __table_args__ = (
+        Index("link_counters_owner_clicks_idx", "owner_id", "click_count", "link_id"),
+    )
 
     link_id: int = define_link_key(primary_key=True)
-    owner_id: UUID = Field(index=True)
+    owner_id: UUID
     click_count: int = Field(default=0, sa_type=BigInteger)
     last_clicked_at: datetime | None = None

@@ -43,6 +43,7 @@ def delete_link(session: Session, owner: User, link_id: int) -> None:
     link = get_owned_link(session, owner.id, link_id, lock=True)
     link.deleted_at = get_current_time()
     link.published_at = None
+    link.thumbnail_key = None
     commit_link_change(session, link)
 
 
@@ -53,7 +54,10 @@ def commit_link_change(session: Session, link: Link) -> None:
 
 
 def change_destination(session: Session, link: Link, long_url: str) -> None:
-    link.long_url = parse_destination(session, long_url, "longUrl").url
+    destination = parse_destination(session, long_url, "longUrl")
+    if destination.url == link.long_url:
+        return
+    link.long_url = destination.url
     link.broken_at = None
     link.thumbnail_key = None
     if not link.is_custom_title:
@@ -69,9 +73,12 @@ def change_fallback(session: Session, link: Link, url: str | None) -> None:
 
 def change_title(session: Session, link: Link, title: str | None) -> None:
     """Clearing the title brings back the destination page's own."""
-    link.title = normalize_title(title)
-    link.is_custom_title = link.title is not None
-    if link.title is None:
+    custom_title = normalize_title(title)
+    if custom_title is None and not link.is_custom_title:
+        return
+    link.title = custom_title
+    link.is_custom_title = custom_title is not None
+    if custom_title is None:
         request_preview(session, link)
 
 

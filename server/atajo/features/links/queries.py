@@ -1,20 +1,17 @@
 """Reads of one member's links."""
 
-import string
 from datetime import datetime
-from urllib.parse import quote
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal_column, or_
+from sqlalchemy import ColumnElement, and_, func, literal_column
 from sqlmodel import Session, col, select
 
 from atajo.core.errors import NotFoundError
 from atajo.core.pagination import Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
-from atajo.core.urls import parse_web_address
-from atajo.features.links.destinations import load_destination_policy
-from atajo.features.links.schemas import LinkLookupResponse, LinkResponse, LinkSort, TagResponse
-from atajo.features.links.short_urls import resolve_short_url
+from atajo.core.text import collapse_whitespace
+from atajo.features.links.schemas import LinkResponse, LinkSort, TagResponse
+from atajo.features.links.search import match_search
 from atajo.features.links.views import SELECT_LINK_VIEWS, build_link_response
 from atajo.models.link import Link, LinkCounter
 
@@ -58,8 +55,8 @@ def list_links(
     sort: LinkSort = LinkSort.NEWEST,
 ) -> Page[LinkResponse]:
     statement = SELECT_LINK_VIEWS.where(match_owned_links(owner_id))
-    if search.strip():
-        statement = statement.where(match_search_text(search.strip()))
+    if search_text := collapse_whitespace(search):
+        statement = statement.where(match_search(session, search_text))
     if tag:
         statement = statement.where(HAS_TAGS, col(Link.tags).contains([tag.lower()]))
     if sort == LinkSort.CLICKS:
@@ -67,17 +64,6 @@ def list_links(
     views, next_cursor = select_page(session, statement, KEYSETS[sort], page_request)
     items = [build_link_response(settings, view) for view in views]
     return Page(items=items, next_cursor=next_cursor)
-
-
-def match_search_text(search: str) -> ColumnElement[bool]:
-    """A destination is stored percent-encoded, so both spellings of `search` are tried."""
-    spellings = {search, quote(search, safe=string.punctuation + " ")}
-    patterns = [f"%{escape_like_pattern(spelling)}%" for spelling in spellings]
-    return or_(*(col(Link.search_text).like(func.lower(pattern)) for pattern in patterns))
-
-
-def escape_like_pattern(text: str) -> str:
-    return text.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
 
 
 def list_tags(session: Session, owner_id: UUID) -> list[TagResponse]:
@@ -91,18 +77,3 @@ def list_tags(session: Session, owner_id: UUID) -> list[TagResponse]:
         .limit(MAX_LISTED_TAG_COUNT)
     )
     return [TagResponse(name=name, link_count=link_count) for name, link_count in rows]
-
-
-def look_up_url(
-    session: Session, settings: Settings, owner_id: UUID, url: str
-) -> LinkLookupResponse:
-    address = parse_web_address(url, "url")
-    domain, slug = resolve_short_url(session, address)
-    owned_views = SELECT_LINK_VIEWS.where(match_owned_links(owner_id)).limit(1)
-    view = session.exec(owned_views.where(Link.domain == domain, Link.slug == slug)).first()
-    policy = load_destination_policy(session, [address.hostname])
-    is_short_url = view is not None or address.hostname in policy.short_link_hosts
-    if not is_short_url:
-        view = session.exec(owned_views.where(Link.long_url == address.url)).first()
-    link = build_link_response(settings, view) if view else None
-    return LinkLookupResponse(is_short_url=is_short_url, link=link)

@@ -6,7 +6,7 @@ from atajo.core.pagination import Page, PageRequestDep
 from atajo.core.schemas import RowId
 from atajo.dependencies import SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
-from atajo.features.links import creation, editing, queries
+from atajo.features.links import creation, editing, lookup, queries
 from atajo.features.links.schemas import (
     LinkCreate,
     LinkLookupRequest,
@@ -53,7 +53,7 @@ def look_up_url(
     request: LinkLookupRequest, user: CurrentUser, session: SessionDep, settings: SettingsDep
 ) -> LinkLookupResponse:
     """A POST, so that the URL stays out of proxy logs."""
-    return queries.look_up_url(session, settings, user.id, request.url)
+    return lookup.look_up_url(session, settings, user.id, request.url)
 
 
 @router.get("/links/{link_id}")

@@ -81,6 +81,8 @@ class LinkLookupResponse(ApiModel):
     """`link` is the member's link with that short URL, or else with that destination."""
 
     is_short_url: bool
+    # Also true after the link is deleted, so that the app never shortens it again by itself.
+    has_been_shortened: bool
     link: LinkResponse | None
 
 

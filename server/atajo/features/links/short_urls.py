@@ -1,6 +1,6 @@
 """Converts between a link's (domain, slug) and its short URL."""
 
-from urllib.parse import urlsplit
+from urllib.parse import unquote, urlsplit
 
 from sqlmodel import Session
 
@@ -29,4 +29,4 @@ def get_path_slug(path: str) -> str:
 def resolve_short_url(session: Session, address: WebAddress) -> tuple[str, str]:
     """Return the (domain, slug) that `address` would name if it were a short URL."""
     domain = DEFAULT_DOMAIN if session.get(ServiceHost, address.hostname) else address.hostname
-    return domain, get_path_slug(urlsplit(address.url).path)
+    return domain, get_path_slug(unquote(urlsplit(address.url).path))

@@ -29,7 +29,9 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(coalesce(title, '') || ' ' || slug || ' ' || long_url)", persisted=True
+                "lower(regexp_replace(normalize(coalesce(title, ''), NFD), "
+                "'[\\u0300-\\u036f]', '', 'g') || chr(10) || slug || chr(10) || long_url)",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -100,7 +102,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("link_id", name=op.f("link_counters_pkey")),
     )
-    op.create_index(op.f("link_counters_owner_id_idx"), "link_counters", ["owner_id"], unique=False)
+    op.create_index(
+        "link_counters_owner_clicks_idx",
+        "link_counters",
+        ["owner_id", "click_count", "link_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
