@@ -43,7 +43,8 @@ export function createFakeBilling({
       }
       return billing.ownedPurchase ?? completePayment();
     },
-    restore: async () => billing.ownedPurchase,
+    restore: async () =>
+      billing.outcome === 'cancelled' ? { status: 'cancelled' } : billing.ownedPurchase,
     getUnfinishedPurchases: async () =>
       billing.ownedPurchase && !billing.isFinished ? [billing.ownedPurchase] : [],
     async finishPurchase() {

@@ -105,10 +105,18 @@ export function createBilling({ productId }) {
       }
     },
 
-    /** @returns {Promise<Purchase | null>} */
+    /** @returns {Promise<Purchase | { status: 'cancelled' } | null>} Null when none is owned. */
     async restore() {
       await connect();
-      await restorePurchases();
+      try {
+        // On iOS this asks for the Apple Account's password.
+        await restorePurchases();
+      } catch (error) {
+        if (error.code === ErrorCode.UserCancelled) {
+          return { status: 'cancelled' };
+        }
+        throw error;
+      }
       return findOwnedPurchase();
     },
 

@@ -15,17 +15,17 @@ function toPermission({ granted, canAskAgain }) {
 /** Runs the back camera while mounted, and calls `onScan(text)` for each frame with a QR code. */
 function ScannerView({ isTorchOn, onScan, onUnavailable, style }) {
   const cameraRef = useRef(null);
+  const isIos = Platform.OS === 'ios';
 
-  // Android reports a missing camera as a mount error. iOS starts a session without any lens, and
-  // also reports interruptions that it recovers from as mount errors.
+  // Android reports a missing camera as a mount error. iOS sends no event for it, and also reports
+  // interruptions that it recovers from as mount errors, so there the list of lenses decides.
   async function checkLenses() {
-    const lenses = await cameraRef.current?.getAvailableLensesAsync();
+    const lenses = await cameraRef.current?.getAvailableLensesAsync().catch(() => null);
     if (lenses?.length === 0) {
       onUnavailable();
     }
   }
 
-  const isIos = Platform.OS === 'ios';
   return (
     <CameraView
       ref={cameraRef}
@@ -34,8 +34,8 @@ function ScannerView({ isTorchOn, onScan, onUnavailable, style }) {
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={({ data, raw }) => onScan(raw ?? data)}
-      onCameraReady={isIos ? checkLenses : undefined}
-      onMountError={isIos ? checkLenses : () => onUnavailable()}
+      onLayout={isIos ? checkLenses : undefined}
+      onMountError={isIos ? undefined : () => onUnavailable()}
     />
   );
 }

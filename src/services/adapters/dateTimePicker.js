@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 function InlinePicker({ value, minimumValue, locale, accessibilityLabel, onChange }) {
@@ -16,29 +16,35 @@ function InlinePicker({ value, minimumValue, locale, accessibilityLabel, onChang
   );
 }
 
+/** Resolves to the chosen date, or to null when the dialog is dismissed. */
+function openDialog(options) {
+  return new Promise((resolve) => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+    });
+  });
+}
+
 /** Android has no combined picker, so a date dialog is followed by a time dialog. */
 function DialogPicker({ value, minimumValue, onChange, onDismiss }) {
-  const [step, setStep] = useState({ mode: 'date', date: new Date(value) });
-
-  function completeStep(_event, date) {
-    if (step.mode === 'date') {
-      setStep({ mode: 'time', date });
-    } else {
-      onChange(date.getTime());
-      onDismiss();
+  // The library's component reopens its dialog on each render, which discards the selection.
+  const openDialogs = useEffectEvent(async () => {
+    const minimumDate = new Date(minimumValue);
+    const date = await openDialog({ mode: 'date', value: new Date(value), minimumDate });
+    const dateTime = date && (await openDialog({ mode: 'time', value: date }));
+    if (dateTime) {
+      onChange(dateTime.getTime());
     }
-  }
+    onDismiss();
+  });
 
-  return (
-    <DateTimePicker
-      key={step.mode}
-      mode={step.mode}
-      value={step.date}
-      minimumDate={new Date(minimumValue)}
-      onValueChange={completeStep}
-      onDismiss={onDismiss}
-    />
-  );
+  useEffect(() => {
+    openDialogs();
+  }, []);
+
+  return null;
 }
 
 export const dateTimePicker = {
