@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from atajo.core.clock import get_current_time
 from atajo.core.pagination import PageRequest
@@ -63,7 +63,7 @@ def build_link_row(link: LinkResponse) -> list[object]:
 
 def export_daily_clicks(session: Session, link: Link) -> str:
     """One row per day since the link's creation, days without clicks included."""
-    statement = select(DailyClicks.day, DailyClicks.click_count).where(
+    statement = select(col(DailyClicks.day), col(DailyClicks.click_count)).where(
         DailyClicks.link_id == link.id
     )
     click_counts = dict(session.exec(statement).all())
