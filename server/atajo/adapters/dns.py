@@ -1,4 +1,5 @@
-from functools import cached_property
+from collections.abc import Callable
+from functools import cache
 from typing import Literal, Protocol
 
 import dns.exception
@@ -23,14 +24,19 @@ class DnsResolver(Protocol):
 class SystemDnsResolver:
     """Asks the name servers in the host's configuration."""
 
-    @cached_property
-    def resolver(self) -> dns.resolver.Resolver:
-        return dns.resolver.Resolver()
+    def __init__(
+        self,
+        create_resolver: Callable[[], dns.resolver.Resolver] = dns.resolver.Resolver,
+        timeout_seconds: float = DNS_TIMEOUT_SECONDS,
+    ) -> None:
+        # Created on first use, so that a host without name servers can still serve redirects.
+        self.get_resolver = cache(create_resolver)
+        self.timeout_seconds = timeout_seconds
 
     def resolve(self, hostname: str, record_type: RecordType) -> list[str]:
         try:
-            answer = self.resolver.resolve(
-                f"{hostname}.", record_type, lifetime=DNS_TIMEOUT_SECONDS
+            answer = self.get_resolver().resolve(
+                f"{hostname}.", record_type, lifetime=self.timeout_seconds
             )
         except (dns.resolver.NXDOMAIN, dns.resolver.NoAnswer, dns.name.NameTooLong):
             return []

@@ -1,6 +1,6 @@
 import typer
 
-from atajo.cli import accounts, domains, geoip, invoices, migrate, moderation, serve
+from atajo.cli import accounts, blocked_hosts, domains, geoip, invoices, migrate, moderation, serve
 
 app = typer.Typer(
     help="Run and operate the Atajo server.",
@@ -9,5 +9,5 @@ app = typer.Typer(
     # Typer's tracebacks can print local variables, which include secrets.
     pretty_exceptions_enable=False,
 )
-for module in (migrate, serve, geoip, accounts, moderation, domains, invoices):
+for module in (migrate, serve, geoip, accounts, moderation, blocked_hosts, domains, invoices):
     app.add_typer(module.commands)

@@ -1,10 +1,10 @@
-from pathlib import Path
 from typing import Annotated
 
 import typer
 
 from atajo.cli.environment import open_context, open_session
-from atajo.features.moderation import blocked_hosts, reports
+from atajo.core.schemas import MAX_BIGINT
+from atajo.features.moderation import reports
 from atajo.features.moderation.enforcement import set_link_moderated
 
 commands = typer.Typer()
@@ -16,11 +16,15 @@ def list_reports() -> None:
     with open_context() as context, context.open_session() as session:
         for report in reports.list_open_reports(session):
             subject = reports.describe_report(session, context.settings, report)
-            typer.echo(f"{report.id}\t{report.reason}\t{subject}\t{report.comment!r}")
+            # repr() keeps a reporter's control characters away from the terminal.
+            typer.echo(
+                f"{report.id}\t{report.created_at:%F}\t{report.reason}\t{subject}"
+                f"\t{report.comment!r}"
+            )
 
 
 @commands.command("resolve-report")
-def resolve_report(report_id: int) -> None:
+def resolve_report(report_id: Annotated[int, typer.Argument(min=1, max=MAX_BIGINT)]) -> None:
     """Close a report. This changes no link or user."""
     with open_session() as session:
         reports.resolve_report(session, report_id)
@@ -41,40 +45,3 @@ def restore_link(short_url: str) -> None:
     with open_session() as session:
         set_link_moderated(session, short_url, False)
     typer.echo(f"Restored {short_url}.")
-
-
-@commands.command("block-host")
-def block_host(host: str) -> None:
-    """Refuse a destination host and its subdomains, for existing links too."""
-    with open_session() as session:
-        hostname = blocked_hosts.parse_host(host)
-        blocked_hosts.add_blocked_hosts(session, [hostname])
-    typer.echo(f"Blocked {hostname}.")
-
-
-@commands.command("unblock-host")
-def unblock_host(host: str) -> None:
-    """Undo block-host."""
-    with open_session() as session:
-        hostname = blocked_hosts.parse_host(host)
-        blocked_hosts.remove_blocked_host(session, hostname)
-    typer.echo(f"Unblocked {hostname}.")
-
-
-@commands.command("import-blocked-hosts")
-def import_blocked_hosts(
-    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
-) -> None:
-    """Block the hosts in FILE: one host or URL per line, or a hosts file."""
-    with open_session() as session:
-        hostnames = blocked_hosts.parse_host_list(file.read_bytes())
-        added_count = blocked_hosts.add_blocked_hosts(session, hostnames)
-    typer.echo(f"Read {len(hostnames)} hosts, of which {added_count} are newly blocked.")
-
-
-@commands.command("list-blocked-hosts")
-def list_blocked_hosts() -> None:
-    """List the blocked destination hosts."""
-    with open_session() as session:
-        for hostname in blocked_hosts.list_blocked_hosts(session):
-            typer.echo(hostname)

@@ -42,6 +42,8 @@ class Report(SQLModel, table=True):
     reporter_id: UUID | None = define_user_key(default=None, index=True)
     reported_user_id: UUID = define_user_key(index=True)
     link_id: int | None = define_link_key(default=None, index=True)
+    # The link's destination when it was reported, since its owner can edit it afterwards.
+    long_url: str | None = None
     reason: ReportReason = define_enum(ReportReason)
     comment: str
     created_at: datetime = Field(default_factory=get_current_time)

@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from atajo.adapters.dns import DnsResolver, DnsUnavailableError, resolve_addresses
+from atajo.adapters.dns import DnsResolver, DnsUnavailableError
 from atajo.models.domain import CheckFailure, Domain
 
 
@@ -33,10 +33,15 @@ def check_routing(resolver: DnsResolver, hostname: str, service_hostname: str) -
     try:
         if service_hostname in resolver.resolve(hostname, "CNAME"):
             return Routing.THIS_SERVICE
-        addresses = set(resolve_addresses(resolver, hostname))
+        addresses = resolve_all_addresses(resolver, hostname)
         if not addresses:
             return Routing.NOWHERE
-        is_routed = addresses <= set(resolve_addresses(resolver, service_hostname))
+        is_routed = addresses <= resolve_all_addresses(resolver, service_hostname)
     except DnsUnavailableError:
         return Routing.UNKNOWN
     return Routing.THIS_SERVICE if is_routed else Routing.OTHER_SERVER
+
+
+def resolve_all_addresses(resolver: DnsResolver, hostname: str) -> set[str]:
+    """Include both families: a leftover AAAA record sends IPv6 visitors to the old server."""
+    return {*resolver.resolve(hostname, "A"), *resolver.resolve(hostname, "AAAA")}

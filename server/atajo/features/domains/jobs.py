@@ -1,10 +1,9 @@
-"""Rechecks DNS, so that a member need not return to tap Verify once a record has spread."""
+"""Rechecks DNS, so that a member need not return to tap Verify once a record has propagated."""
 
-from contextlib import suppress
 from datetime import timedelta
 
 from atajo.context import AppContext
-from atajo.core.errors import ConflictError
+from atajo.core.errors import ConflictError, NotFoundError
 from atajo.features.domains.verification import verify_domain
 from atajo.jobs import Job, RetryPolicy, process_due_rows
 from atajo.models.domain import Domain, DomainStatus
@@ -20,9 +19,13 @@ def recheck_due_domains(context: AppContext) -> None:
 def recheck_domain(context: AppContext, domain: Domain) -> None:
     with context.open_session() as session:
         session.add(domain)
-        if domain.status != DomainStatus.FAILED:
-            with suppress(ConflictError):
+        try:
+            if domain.status != DomainStatus.FAILED:
                 verify_domain(session, context, domain)
+        except ConflictError:
+            pass  # Another account verified the hostname, so this claim stays pending.
+        except NotFoundError:
+            return
         is_pending = domain.status == DomainStatus.PENDING
         domain.schedule(PENDING_INTERVAL if is_pending else SETTLED_INTERVAL)
         session.commit()

@@ -9,6 +9,7 @@ from atajo.dependencies import ContextDep, SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
 from atajo.features.domains import service, verification
 from atajo.features.domains.schemas import DomainCreate, DomainResponse
+from atajo.features.domains.views import build_domain_response
 
 router = APIRouter(prefix="/domains", tags=["domains"])
 
@@ -19,8 +20,9 @@ DNS_CHECK_LIMIT = RateLimit("DNS check", 30, timedelta(minutes=10))
 def list_domains(
     user: CurrentUser, session: SessionDep, settings: SettingsDep
 ) -> Page[DomainResponse]:
+    """The limit on a member's domains keeps this list to one page."""
     domains = service.list_domains(session, user)
-    items = [service.build_domain_response(settings, domain) for domain in domains]
+    items = [build_domain_response(settings, domain) for domain in domains]
     return Page(items=items, next_cursor=None)
 
 
@@ -31,7 +33,7 @@ def add_domain(
     enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
     domain = service.add_domain(session, user, request.hostname)
     verification.update_routing(session, context, domain)
-    return service.build_domain_response(context.settings, domain)
+    return build_domain_response(context.settings, domain)
 
 
 @router.post("/{domain_id}/verify")
@@ -42,7 +44,7 @@ def verify_domain(
     domain = service.get_owned_domain(session, user, domain_id)
     enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
     verification.verify_domain(session, context, domain)
-    return service.build_domain_response(context.settings, domain)
+    return build_domain_response(context.settings, domain)
 
 
 @router.delete("/{domain_id}", status_code=204)

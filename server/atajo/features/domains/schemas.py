@@ -9,6 +9,8 @@ class DomainCreate(RequestModel):
 class DomainResponse(ApiModel):
     id: int
     hostname: str
+    # `hostname` with its international labels in Unicode.
+    display_hostname: str
     status: DomainStatus
     verify_record_name: str
     verify_token: str
@@ -17,5 +19,7 @@ class DomainResponse(ApiModel):
     # The value of the CNAME record that routes visitors to this service.
     routing_target: str
     is_routed: bool
-    # Set while the hostname serves another website.
+    # Whether the hostname points at another server, whose website repointing would take offline.
+    has_website: bool
+    # An alternative to repointing that website's hostname.
     suggested_hostname: str | None

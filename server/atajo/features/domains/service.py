@@ -2,18 +2,14 @@ import secrets
 from collections.abc import Sequence
 from datetime import timedelta
 
-from pydantic import JsonValue
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, select
 
 from atajo.core.clock import get_current_time
 from atajo.core.errors import ConflictError, InvalidInputError, NotFoundError
-from atajo.core.hostnames import get_host_suffixes, is_ip_address
 from atajo.core.notifications import notify_all_links_changed
-from atajo.core.settings import Settings
 from atajo.core.urls import parse_web_address
-from atajo.features.domains.dns_checks import get_verify_record_name
-from atajo.features.domains.schemas import DomainResponse
+from atajo.features.domains.hostnames import HOSTNAME_FIELD, parse_custom_hostname
 from atajo.features.links.queries import match_owned_links
 from atajo.models.domain import Domain, DomainStatus
 from atajo.models.link import Link
@@ -22,7 +18,6 @@ from atajo.models.user import User
 
 MAX_DOMAIN_COUNT = 20
 FIRST_CHECK_DELAY = timedelta(minutes=10)
-HOSTNAME_FIELD: dict[str, JsonValue] = {"field": "hostname"}
 
 
 def add_domain(session: Session, owner: User, hostname_text: str) -> Domain:
@@ -39,29 +34,20 @@ def add_domain(session: Session, owner: User, hostname_text: str) -> Domain:
     try:
         session.commit()
     except IntegrityError as error:
+        session.rollback()
         message = f"The member has already added {hostname}."
         raise ConflictError("domain_already_added", message, HOSTNAME_FIELD) from error
     return domain
-
-
-def parse_custom_hostname(session: Session, text: str) -> str:
-    try:
-        hostname = parse_web_address(text, "hostname").hostname
-    except InvalidInputError as error:
-        raise InvalidInputError("hostname_invalid", error.message, HOSTNAME_FIELD) from error
-    if is_ip_address(hostname):
-        raise InvalidInputError("hostname_is_ip", "hostname is an IP address.", HOSTNAME_FIELD)
-    is_service_host = col(ServiceHost.hostname).in_(get_host_suffixes(hostname))
-    if session.exec(select(ServiceHost).where(is_service_host)).first():
-        message = f"{hostname} belongs to this service."
-        raise InvalidInputError("hostname_reserved", message, HOSTNAME_FIELD)
-    return hostname
 
 
 def create_domain_taken_error(hostname: str) -> ConflictError:
     return ConflictError(
         "domain_taken", f"Another account has verified {hostname}.", HOSTNAME_FIELD
     )
+
+
+def create_domain_not_found_error(domain_id: int) -> NotFoundError:
+    return NotFoundError("domain_not_found", f"The member has no domain with id {domain_id}.")
 
 
 def list_domains(session: Session, owner: User) -> Sequence[Domain]:
@@ -73,7 +59,7 @@ def list_domains(session: Session, owner: User) -> Sequence[Domain]:
 def get_owned_domain(session: Session, owner: User, domain_id: int, lock: bool = False) -> Domain:
     domain = session.get(Domain, domain_id, with_for_update=lock or None)
     if domain is None or domain.owner_id != owner.id:
-        raise NotFoundError("domain_not_found", f"The member has no domain with id {domain_id}.")
+        raise create_domain_not_found_error(domain_id)
     return domain
 
 
@@ -111,20 +97,3 @@ def is_certificate_allowed(session: Session, hostname: str) -> bool:
         return True
     domain = find_verified_domain(session, hostname)
     return domain is not None and domain.status == DomainStatus.VERIFIED
-
-
-def build_domain_response(settings: Settings, domain: Domain) -> DomainResponse:
-    site_hostname = domain.hostname.removeprefix("www.")
-    has_alternative = domain.has_website and not site_hostname.startswith("go.")
-    return DomainResponse(
-        id=domain.id,
-        hostname=domain.hostname,
-        status=domain.status,
-        verify_record_name=get_verify_record_name(domain.hostname),
-        verify_token=domain.verify_token,
-        verified_at=domain.verified_at,
-        check_failure=domain.check_failure,
-        routing_target=settings.default_hostname,
-        is_routed=domain.is_routed,
-        suggested_hostname=f"go.{site_hostname}" if has_alternative else None,
-    )

@@ -1,60 +1,65 @@
 from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 
+from sqlalchemy import ARRAY, Text, literal
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 
-from atajo.core.errors import InvalidInputError, NotFoundError
+from atajo.core.clock import get_current_time
+from atajo.core.errors import NotFoundError
+from atajo.core.hostnames import get_host_suffixes
 from atajo.core.notifications import notify_all_links_changed
-from atajo.core.text_files import decode_text_file
-from atajo.core.urls import parse_web_address
+from atajo.features.links.availability import REASON_CONDITIONS, UnavailableReason
+from atajo.models.link import Link
 from atajo.models.moderation import BlockedHost
 
-# The first field of a line in a hosts file.
-SINK_ADDRESSES = ("0.0.0.0", "127.0.0.1")
+
+@dataclass(frozen=True)
+class BlockResult:
+    added_host_count: int
+    # Existing links whose destination was not blocked before.
+    stopped_link_count: int
 
 
-def parse_host(text: str) -> str:
-    return parse_web_address(text.removeprefix("*."), "host").hostname
-
-
-def parse_host_list(content: bytes) -> set[str]:
-    """Read one host or URL per line, or a hosts file. `#` starts a comment."""
-    text = decode_text_file(content)
-    if text is None:
-        raise InvalidInputError("host_list_invalid", "The file is not text.")
-    hostnames = set()
-    for line_number, line in enumerate(text.splitlines(), start=1):
-        fields = line.partition("#")[0].split()
-        if fields and fields[0] in SINK_ADDRESSES:
-            fields = [field for field in fields[1:] if "." in field and field not in SINK_ADDRESSES]
-        try:
-            hostnames.update(parse_host(field.strip('",;')) for field in fields)
-        except InvalidInputError as error:
-            message = f"Line {line_number}, {line!r}: {error.message} Nothing was imported."
-            raise InvalidInputError("host_list_invalid", message) from error
-    return hostnames
-
-
-def add_blocked_hosts(session: Session, hostnames: Collection[str]) -> int:
-    """Return how many of `hostnames` were not blocked before."""
-    if not hostnames:
-        return 0
-    statement = insert(BlockedHost).on_conflict_do_nothing().returning(col(BlockedHost.hostname))
-    rows = [{"hostname": hostname} for hostname in sorted(hostnames)]
-    added_count = len(session.connection().execute(statement, rows).all())
-    if added_count:
+def add_blocked_hosts(
+    session: Session, hostnames: Collection[str], is_dry_run: bool = False
+) -> BlockResult:
+    previous_link_count = count_blocked_links(session)
+    rows = select(func.unnest(literal(sorted(hostnames), ARRAY(Text))), literal(get_current_time()))
+    statement = insert(BlockedHost).from_select(["hostname", "created_at"], rows)
+    added_hosts = session.connection().execute(
+        statement.on_conflict_do_nothing().returning(col(BlockedHost.hostname))
+    )
+    result = BlockResult(len(added_hosts.all()), count_blocked_links(session) - previous_link_count)
+    if is_dry_run or not result.added_host_count:
+        session.rollback()
+    else:
         notify_all_links_changed(session)
-    session.commit()
-    return added_count
+        session.commit()
+    return result
+
+
+def count_blocked_links(session: Session) -> int:
+    is_blocked = REASON_CONDITIONS[UnavailableReason.HOST_BLOCKED]
+    statement = select(func.count()).select_from(Link).where(col(Link.deleted_at).is_(None))
+    return session.exec(statement.where(is_blocked)).one()
 
 
 def remove_blocked_host(session: Session, hostname: str) -> None:
     blocked_host = session.get(BlockedHost, hostname)
     if blocked_host is None:
-        raise NotFoundError("host_not_blocked", f"{hostname} is not in the block list.")
+        covering_hostname = find_covering_host(session, hostname)
+        hint = f" The block of {covering_hostname} covers it." if covering_hostname else ""
+        raise NotFoundError("host_not_blocked", f"{hostname} is not in the block list.{hint}")
     session.delete(blocked_host)
     notify_all_links_changed(session)
     session.commit()
+
+
+def find_covering_host(session: Session, hostname: str) -> str | None:
+    """Return `hostname` or one of its parent domains, if it is in the block list."""
+    is_covering = col(BlockedHost.hostname).in_(get_host_suffixes(hostname))
+    return session.exec(select(BlockedHost.hostname).where(is_covering)).first()
 
 
 def list_blocked_hosts(session: Session) -> Sequence[str]:

@@ -33,7 +33,8 @@ def report_link(
     # A browser counts a line break as one character and sends it as two.
     comment: Annotated[str, Form(max_length=2 * MAX_COMMENT_LENGTH)] = "",
 ) -> HTMLResponse:
-    request = ReportCreate(reason=reason, comment=comment.replace("\r", "")[:MAX_COMMENT_LENGTH])
+    comment = comment.replace("\r\n", "\n").replace("\0", "")
+    request = ReportCreate(reason=reason, comment=comment[:MAX_COMMENT_LENGTH])
     try:
         reports.enforce_report_limit(session, settings, network)
         link = get_link_by_short_url(session, url)

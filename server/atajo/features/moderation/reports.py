@@ -30,10 +30,12 @@ def create_report(
     subject: Link | User,
     request: ReportCreate,
 ) -> None:
+    link = subject if isinstance(subject, Link) else None
     report = Report(
         reporter_id=reporter.id if reporter else None,
-        reported_user_id=subject.owner_id if isinstance(subject, Link) else subject.id,
-        link_id=subject.id if isinstance(subject, Link) else None,
+        reported_user_id=link.owner_id if link else subject.id,
+        link_id=link.id if link else None,
+        long_url=link.long_url if link else None,
         reason=request.reason,
         comment=request.comment,
     )
@@ -50,9 +52,9 @@ def describe_report(session: Session, settings: Settings, report: Report) -> str
     if report.link_id is None:
         return description
     link = session.get_one(Link, report.link_id)
-    return (
-        f"{build_short_url(settings, link.domain, link.slug)} -> {link.long_url} of {description}"
-    )
+    short_url = build_short_url(settings, link.domain, link.slug)
+    edit_note = "" if link.long_url == report.long_url else f" (now {link.long_url})"
+    return f"{short_url} -> {report.long_url}{edit_note} of {description}"
 
 
 def list_open_reports(session: Session) -> Sequence[Report]:

@@ -39,6 +39,7 @@ def upgrade() -> None:
         sa.Column("reporter_id", sa.Uuid(), nullable=True),
         sa.Column("reported_user_id", sa.Uuid(), nullable=False),
         sa.Column("link_id", sa.BigInteger(), nullable=True),
+        sa.Column("long_url", sa.String(), nullable=True),
         sa.Column(
             "reason",
             sa.Enum(
