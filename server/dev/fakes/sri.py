@@ -26,9 +26,11 @@ class FakeSri:
         if document := request.findtext(
             ".//{http://ec.gob.sri.ws.recepcion}validarComprobante/xml"
         ):
-            reply = self.receive(base64.b64decode(document))
+            result = self.receive(base64.b64decode(document))
+            reply = E("{http://ec.gob.sri.ws.recepcion}validarComprobanteResponse", result)
         else:
-            reply = self.report_decisions(request.findtext(".//claveAccesoComprobante"))
+            result = self.report_decisions(request.findtext(".//claveAccesoComprobante"))
+            reply = E("{http://ec.gob.sri.ws.autorizacion}autorizacionComprobanteResponse", result)
         envelope = E(f"{{{SOAP_NAMESPACE}}}Envelope", E(f"{{{SOAP_NAMESPACE}}}Body", reply))
         return bytes(etree.tostring(envelope))
 

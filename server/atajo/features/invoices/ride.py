@@ -73,7 +73,13 @@ def build_ride(signed_xml: bytes, authorized_at: datetime) -> bytes:
     ]
     output = io.BytesIO()
     document = SimpleDocTemplate(
-        output, pagesize=A4, title=title, leftMargin=12 * mm, rightMargin=12 * mm
+        output,
+        pagesize=A4,
+        title=title,
+        leftMargin=12 * mm,
+        rightMargin=12 * mm,
+        topMargin=12 * mm,
+        bottomMargin=12 * mm,
     )
     document.build([item for block in blocks for item in (block, Spacer(0, 5 * mm))])
     return output.getvalue()
