@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import { createServices } from './src/services/createServices';
+
+const services = createServices();
+
+registerRootComponent(() => <App services={services} />);

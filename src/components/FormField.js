@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+
+import { TextField } from './TextField';
+
+/** A `TextField` bound to the field `name` of a react-hook-form `control`. */
+export function FormField({ control, name, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

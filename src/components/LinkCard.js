@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Copy from 'lucide-react-native/icons/copy';
+import Globe from 'lucide-react-native/icons/globe';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../services/i18n/useFormatters';
+import { usePreviewPolling } from '../services/queries/links';
+import { getDisplayHost, removeScheme } from '../utils/displayUrl';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { getLinkStatus } from './linkStatus';
+import { ShortUrl } from './ShortUrl';
+import { Text } from './Text';
+import { sizes, spacing } from './theme/tokens';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+import { useUrlActions } from './useUrlActions';
+
+/** One of the member's links. The card opens Link detail, and its thumbnail the destination. */
+export const LinkCard = memo(function LinkCard({ link }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatNumber, formatRecentDate } = useFormatters();
+  const { copyText, openUrl } = useUrlActions();
+  usePreviewPolling(link);
+
+  const title = link.title ?? getDisplayHost(link.longUrl);
+  const creationDate = formatRecentDate(link.createdAt);
+  const status = getLinkStatus(link);
+  const summaryParts = [
+    title,
+    removeScheme(link.shortUrl),
+    t('common.clickCount', { count: link.clicks }),
+    creationDate,
+    link.isPublic && t('common.public'),
+    status && t(status.labelKey),
+  ];
+
+  // The three buttons are siblings, because screen readers cannot reach a nested button.
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        aria-label={summaryParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('LinkDetail', { linkId: link.id })}
+        style={styles.body}
+      >
+        <View style={styles.row}>
+          <Text variant="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Badge icon={ChartNoAxesColumn} label={formatNumber(link.clicks)} />
+        </View>
+        <View style={styles.details}>
+          <ShortUrl shortUrl={link.shortUrl} slugColor="primary" />
+          <View style={styles.metadata}>
+            <Text variant="caption" color="textSecondary">
+              {creationDate}
+            </Text>
+            {link.isPublic && <Icon icon={Globe} color="textSecondary" size={sizes.smallIcon} />}
+            {status && (
+              <View style={styles.status}>
+                <Icon icon={status.icon} color={status.tone} size={sizes.smallIcon} />
+                <Text variant="caption" weight={500} color={status.tone}>
+                  {t(status.labelKey)}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.thumbnailColumn}>
+        <Touchable
+          role="link"
+          aria-label={t('common.openDestination', { title })}
+          onPress={() => openUrl(link.longUrl)}
+        >
+          <Thumbnail link={link} />
+        </Touchable>
+      </View>
+      <IconButton
+        variant="plain"
+        icon={Copy}
+        label={t('common.copyUrl', { url: removeScheme(link.shortUrl) })}
+        onPress={() => copyText(link.shortUrl)}
+        style={styles.copyButton}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: {
+    paddingVertical: 10,
+    paddingStart: sizes.thumbnail + 2 * spacing.md,
+    paddingEnd: spacing.md,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  details: { gap: 1, paddingEnd: sizes.touchTarget - spacing.sm, paddingBottom: 2 },
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  thumbnailColumn: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: spacing.md,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  copyButton: { position: 'absolute', end: spacing.xs, bottom: 2 },
+});

@@ -1,0 +1,98 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { ErrorState } from './ErrorState';
+import { PullToRefresh } from './PullToRefresh';
+import { Spinner } from './Spinner';
+import { spacing } from './theme/tokens';
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+function NextPageStatus({ query }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) {
+    return <Spinner style={styles.nextPage} />;
+  }
+  if (query.isFetchNextPageError) {
+    return (
+      <Button variant="text" label={t('common.loadMore')} onPress={() => query.fetchNextPage()} />
+    );
+  }
+  return null;
+}
+
+function getItemKey(item) {
+  return String(item.id);
+}
+
+/**
+ * The cards of an infinite `query` whose `data` is a flat list, with pull-to-refresh, infinite
+ * scroll, and the `skeleton`, `empty` and error states. `items` replaces `query.data`.
+ */
+export function PagedList({
+  query,
+  items = query.data,
+  renderItem,
+  header,
+  skeleton,
+  empty,
+  onRefresh = query.refetch,
+  bottomInset = 0,
+}) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const scrollProps = {
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: <PullToRefresh onRefresh={onRefresh} />,
+  };
+  const padding = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg + bottomInset };
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      // Without cancelRefetch: false, this would abort a refresh of the loaded pages.
+      query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  if (!items?.length) {
+    return (
+      <ScrollView contentContainerStyle={[styles.placeholder, padding]} {...scrollProps}>
+        {header}
+        {items && empty}
+        {!items && query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
+        {!items && !query.isError && skeleton}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      // The default would keep a new first item above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+      {...scrollProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
+  separator: { height: spacing.md },
+  nextPage: { padding: spacing.lg },
+});

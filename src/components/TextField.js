@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles, useTheme } from './theme/ThemeProvider';
+import { radius, sizes, spacing } from './theme/tokens';
+import { getTextStyle } from './theme/typography';
+
+/**
+ * Other props, and `ref`, go to the `TextInput`.
+ *
+ * @param {object} props
+ * @param {string} props.label The accessible name. Shown above the field, or as the placeholder
+ *   if `isLabelHidden`.
+ * @param {boolean} [props.isLtr] For URLs, addresses and codes: Latin font, left to right.
+ */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  leading,
+  trailing,
+  hint,
+  error,
+  isLtr = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { colors, script, isRtl, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasLtrValue = isLtr && Boolean(inputProps.value);
+  // A line height would misplace the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getTextStyle(hasLtrValue ? 'latin' : script, 'heading', 400);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={styles.container}>
+      {!isLabelHidden && (
+        <Text variant="caption" weight={500} color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.field,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          Boolean(trailing) && styles.withTrailing,
+        ]}
+      >
+        {icon && <Icon icon={icon} color="textSecondary" />}
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            // Unlike Text, TextInput does not swap 'left' and 'right'.
+            { fontFamily, fontSize, textAlign: isRtl ? 'right' : 'left' },
+            hasLtrValue && { writingDirection: 'ltr' },
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {Boolean(hint) && !error && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const BORDER_WIDTH = 1.5;
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { gap: spacing.sm },
+  field: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  withTrailing: { paddingEnd: spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2 * BORDER_WIDTH,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 0,
+    color: colors.text,
+  },
+  multiline: { minHeight: 140, paddingVertical: spacing.md, verticalAlign: 'top' },
+}));

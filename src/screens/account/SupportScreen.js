@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function SupportScreen() {
+  return <Screen title="Support" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function EditLinkScreen() {
+  return <Screen title="EditLink" />;
+}

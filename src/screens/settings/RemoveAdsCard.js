@@ -1,0 +1,3 @@
+export function RemoveAdsCard() {
+  return null;
+}

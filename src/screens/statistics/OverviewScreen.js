@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function OverviewScreen() {
+  return <Screen title="Overview" />;
+}

@@ -1,0 +1,49 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+export const PROBE_INTERVAL_MS = 5000;
+
+/**
+ * Keeps React Query's `onlineManager` online only while the device has a network and the server
+ * answers. Report the outcome of each call to `setServerReachable`.
+ */
+export function createConnectivityMonitor(network) {
+  let hasNetwork = true;
+  let isServerReachable = true;
+
+  function setServerReachable(isReachable) {
+    isServerReachable = isReachable;
+    onlineManager.setOnline(hasNetwork && isServerReachable);
+  }
+
+  /** Calls `probeServer` at intervals while the server is unreachable. Returns a stop function. */
+  function start(probeServer) {
+    setServerReachable(true);
+    const unsubscribe = network.subscribe((isConnected) => {
+      if (isConnected !== hasNetwork) {
+        hasNetwork = isConnected;
+        setServerReachable(true);
+      }
+    });
+    const timer = setInterval(() => {
+      if (hasNetwork && !isServerReachable) {
+        probeServer();
+      }
+    }, PROBE_INTERVAL_MS);
+
+    return function stop() {
+      unsubscribe();
+      clearInterval(timer);
+    };
+  }
+
+  return { setServerReachable, start };
+}
+
+function subscribeToOnlineState(listener) {
+  return onlineManager.subscribe(listener);
+}
+
+export function useIsOnline() {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}

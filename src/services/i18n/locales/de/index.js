@@ -1,0 +1,25 @@
+import account from './account.json';
+import business from './business.json';
+import common from './common.json';
+import domains from './domains.json';
+import links from './links.json';
+import myLinks from './myLinks.json';
+import phone from './phone.json';
+import posts from './posts.json';
+import settings from './settings.json';
+import statistics from './statistics.json';
+import transfer from './transfer.json';
+
+export const de = {
+  account,
+  business,
+  common,
+  domains,
+  links,
+  myLinks,
+  phone,
+  posts,
+  settings,
+  statistics,
+  transfer,
+};

@@ -1,0 +1,3 @@
+export function PurchasesProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,63 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMe, revokeSession, updateLocale } from '../api/me';
+import { useApiClient } from '../providers/ApiProvider';
+import { useSession } from '../providers/SessionProvider';
+
+const ME_KEY = ['me'];
+
+/** Returns a function that stores the user from a reply, such as that of `PUT /me/username`. */
+export function useSetUser() {
+  const queryClient = useQueryClient();
+  const { setUser } = useSession();
+  return useCallback(
+    (user) => {
+      // A refresh that started before the change would restore the old values.
+      queryClient.cancelQueries({ queryKey: ME_KEY });
+      setUser(user);
+    },
+    [queryClient, setUser],
+  );
+}
+
+/** Refreshes the session's user, and tells the server which language to write mail in. */
+export function useUserSync() {
+  const apiClient = useApiClient();
+  const { user, setUser } = useSession();
+  const { language } = useTranslation().i18n;
+
+  const { dataUpdatedAt } = useQuery({
+    queryKey: ME_KEY,
+    queryFn: async ({ signal }) => {
+      const refreshedUser = await getMe(apiClient, signal);
+      setUser(refreshedUser);
+      return refreshedUser;
+    },
+    enabled: user !== null,
+  });
+
+  const { mutate: saveLocale } = useMutation({
+    mutationFn: (locale) => updateLocale(apiClient, locale),
+    onSuccess: ({ locale }) => setUser((currentUser) => ({ ...currentUser, locale })),
+  });
+  const isLocaleStale = user !== null && user.locale !== language;
+  // `dataUpdatedAt` repeats a failed save after the next successful refresh.
+  useEffect(() => {
+    if (isLocaleStale && dataUpdatedAt > 0) {
+      saveLocale(language);
+    }
+  }, [isLocaleStale, language, saveLocale, dataUpdatedAt]);
+}
+
+/** Returns a function that signs out at once, and revokes the token if the server is reachable. */
+export function useSignOut() {
+  const apiClient = useApiClient();
+  const { clearSession } = useSession();
+  const { mutate: revokeToken } = useMutation({ mutationFn: () => revokeSession(apiClient) });
+  return function signOut() {
+    revokeToken();
+    return clearSession();
+  };
+}

@@ -1,0 +1,16 @@
+export function removeScheme(url) {
+  return url.replace(/^https?:\/\//i, '');
+}
+
+/** Returns the host of an absolute `url` without `www.`. */
+export function getDisplayHost(url) {
+  return removeScheme(url)
+    .split(/[/?#]/, 1)[0]
+    .replace(/^www\./i, '');
+}
+
+export function splitShortUrl(shortUrl) {
+  const address = removeScheme(shortUrl);
+  const slashIndex = address.lastIndexOf('/');
+  return { host: address.slice(0, slashIndex), slug: address.slice(slashIndex + 1) };
+}
