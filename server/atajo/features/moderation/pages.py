@@ -43,7 +43,7 @@ def report_link(
     except (InvalidInputError, NotFoundError) as error:
         link_error = InvalidInputError("link_not_found", error.message)
         return render_report_form(locale, url, request, link_error)
-    reports.create_report(session, settings, None, link, request)
+    reports.report_link(session, settings, None, link, request)
     return render_notice(locale, "reported")
 
 

@@ -23,17 +23,23 @@ def enforce_report_limit(session: Session, settings: Settings, reporter_key: str
     enforce_rate_limit(session, settings, REPORT_LIMIT, reporter_key)
 
 
-def create_report(
+def report_link(
+    session: Session, settings: Settings, reporter: User | None, link: Link, request: ReportCreate
+) -> None:
+    report_user(session, settings, reporter, session.get_one(User, link.owner_id), request, link)
+
+
+def report_user(
     session: Session,
     settings: Settings,
     reporter: User | None,
-    subject: Link | User,
+    reported_user: User,
     request: ReportCreate,
+    link: Link | None = None,
 ) -> None:
-    link = subject if isinstance(subject, Link) else None
     report = Report(
         reporter_id=reporter.id if reporter else None,
-        reported_user_id=link.owner_id if link else subject.id,
+        reported_user_id=reported_user.id,
         link_id=link.id if link else None,
         long_url=link.long_url if link else None,
         reason=request.reason,

@@ -21,7 +21,7 @@ def report_post(
 ) -> None:
     reports.enforce_report_limit(session, settings, str(user.id))
     link, _ = get_post_row(session, post_id)
-    reports.create_report(session, settings, user, link, request)
+    reports.report_link(session, settings, user, link, request)
 
 
 @router.post("/users/{username}/reports", status_code=204)
@@ -33,7 +33,7 @@ def report_user(
     settings: SettingsDep,
 ) -> None:
     reports.enforce_report_limit(session, settings, str(user.id))
-    reports.create_report(session, settings, user, get_public_user(session, username), request)
+    reports.report_user(session, settings, user, get_public_user(session, username), request)
 
 
 @router.get("/me/blocks")
