@@ -1,0 +1,62 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast } from '../../components/toasts';
+import { useServices } from '../../services/providers/ServicesProvider';
+import { createQrFileName, createQrSvg } from './qrCode';
+
+/** The export actions of `qrCode`. The PNG is a capture of the view in `exportViewRef`. */
+export function useQrExport({ shortUrl, qrCode, exportViewRef }) {
+  const { t } = useTranslation();
+  const { browser, crashReporter, haptics, imageCapture, photos, sharing } = useServices();
+  const isExportingRef = useRef(false);
+
+  /** Ignores a call while another is running, so a double tap saves one photo. */
+  async function runExport(exportFile) {
+    if (isExportingRef.current) {
+      return;
+    }
+    isExportingRef.current = true;
+    try {
+      await exportFile();
+    } catch (error) {
+      crashReporter.recordError(error);
+      showErrorToast(t('phone.qr.exportFailed'));
+    } finally {
+      isExportingRef.current = false;
+    }
+  }
+
+  async function createPngFile() {
+    const base64 = await imageCapture.capturePng(exportViewRef);
+    return { name: createQrFileName(shortUrl, 'png'), mimeType: 'image/png', base64 };
+  }
+
+  async function savePng() {
+    if ((await photos.savePng(await createPngFile())) === 'saved') {
+      haptics.notifySuccess();
+      showToast(t('phone.qr.saved'));
+    } else {
+      showToast(t('phone.qr.photosDenied'), {
+        icon: CircleAlert,
+        action: { label: t('phone.openSettings'), onPress: browser.openAppSettings },
+      });
+    }
+  }
+
+  async function sharePng() {
+    await sharing.shareFile(await createPngFile());
+  }
+
+  async function shareSvg() {
+    const name = createQrFileName(shortUrl, 'svg');
+    await sharing.shareFile({ name, mimeType: 'image/svg+xml', text: await createQrSvg(qrCode) });
+  }
+
+  return {
+    savePng: () => runExport(savePng),
+    sharePng: () => runExport(sharePng),
+    shareSvg: () => runExport(shareSvg),
+  };
+}
