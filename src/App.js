@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from './components/CrashBoundary';
 import { ThemeProvider } from './components/theme/ThemeProvider';
 import { FONT_FILES } from './components/theme/typography';
 import { ToastHost } from './components/ToastHost';
@@ -44,13 +45,15 @@ export function App({ services }) {
             <SettingsProvider initialSettings={storedState.settings}>
               <LanguageProvider>
                 <ThemeProvider>
-                  <SessionProvider initialSession={storedState.session}>
-                    <ApiProvider>
-                      <PurchasesProvider>
-                        <RootNavigator />
-                      </PurchasesProvider>
-                    </ApiProvider>
-                  </SessionProvider>
+                  <CrashBoundary>
+                    <SessionProvider initialSession={storedState.session}>
+                      <ApiProvider>
+                        <PurchasesProvider>
+                          <RootNavigator />
+                        </PurchasesProvider>
+                      </ApiProvider>
+                    </SessionProvider>
+                  </CrashBoundary>
                   <ToastHost />
                 </ThemeProvider>
               </LanguageProvider>

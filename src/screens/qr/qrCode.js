@@ -44,7 +44,8 @@ export function getExportPixelSize({ totalModules }) {
 }
 
 function createLogoMarkup({ uri, size, offset }) {
-  const formatSquare = (start, side) => `x="${start}" y="${start}" width="${side}" height="${side}"`;
+  const formatSquare = (start, side) =>
+    `x="${start}" y="${start}" width="${side}" height="${side}"`;
   const imageSquare = formatSquare(offset + LOGO_PADDING_MODULES, size - 2 * LOGO_PADDING_MODULES);
   // Older design tools read only xlink:href.
   return (

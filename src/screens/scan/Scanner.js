@@ -32,7 +32,9 @@ export function Scanner({ onUrl, onUnavailable }) {
   );
 
   return (
-    <View style={[styles.root, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+    <View
+      style={[styles.root, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
+    >
       {isFocused && (
         <camera.ScannerView
           style={StyleSheet.absoluteFill}
