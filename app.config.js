@@ -25,6 +25,7 @@ function createDevicePlugins(identifier) {
     ['expo-localization', { supportedLocales: { ios: Object.keys(permissionTexts) } }],
     ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    './config/withShareExtensionName',
     [
       'expo-sharing',
       {
