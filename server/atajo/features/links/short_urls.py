@@ -5,12 +5,13 @@ from urllib.parse import unquote, urlsplit
 from sqlmodel import Session
 
 from atajo.core.settings import Settings
-from atajo.core.urls import WebAddress
+from atajo.core.urls import PADDING, WebAddress
 from atajo.models.link import DEFAULT_DOMAIN
 from atajo.models.service_host import ServiceHost
 
-# A short URL in a sentence picks up its punctuation. No slug contains these characters.
-TRAILING_PUNCTUATION = "/.,;:!?)]}>\"'*»”’…。，、）！？،؛؟। "  # noqa: RUF001
+# A short URL in a sentence picks up its punctuation and, in Persian text, direction marks.
+# No slug contains these characters.
+TRAILING_PUNCTUATION = "/.,;:!?)]}>\"'*`|~»”’…。，、）！？،؛؟।" + PADDING  # noqa: RUF001
 
 
 def get_display_domain(settings: Settings, domain: str) -> str:
