@@ -7,6 +7,8 @@ from atajo.core.settings import Settings
 from atajo.core.settings.accounts import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 15
+# RFC 3463 and 7505 statuses that blame the recipient. Any other may be our configuration.
+BAD_RECIPIENT_STATUSES = (b"5.1.1", b"5.1.2", b"5.1.3", b"5.1.6", b"5.1.10")
 
 
 class RecipientRejectedError(Exception):
@@ -34,9 +36,8 @@ class SmtpMailer:
             try:
                 connection.send_message(message)
             except smtplib.SMTPRecipientsRefused as error:
-                # 5.1.x is about the address itself. Other refusals may be our configuration.
                 status_code, reply = next(iter(error.recipients.values()))
-                if reply.startswith(b"5.1."):
+                if reply.startswith(BAD_RECIPIENT_STATUSES):
                     raise RecipientRejectedError from None
                 raise smtplib.SMTPException(f"RCPT failed with status {status_code}.") from None
 

@@ -7,7 +7,7 @@ from sqlmodel import Session, select
 from atajo.context import AppContext
 from atajo.core.clock import get_current_time
 from atajo.core.hostnames import get_host_suffixes
-from atajo.features.auth.credentials import hash_password
+from atajo.features.auth.passwords import hash_password
 from atajo.features.clicks.storage import store_clicks
 from atajo.features.geoip.jobs import update_outdated_ranges
 from atajo.features.previews.service import Preview, apply_preview

@@ -2,24 +2,21 @@ from sqlmodel import Session
 
 from atajo.core.clock import get_current_time
 from atajo.core.settings import Settings
+from atajo.features.auth.access import (
+    create_other_method_error,
+    is_email_trusted,
+    refuse_deleted_account,
+    start_session,
+)
 from atajo.features.auth.codes import (
     create_expired_code_error,
     redeem_code,
     request_code,
     revoke_user_codes,
 )
-from atajo.features.auth.credentials import (
-    find_user_by_email,
-    hash_password,
-    normalize_email,
-    validate_password,
-)
+from atajo.features.auth.emails import find_user_by_email, normalize_email
+from atajo.features.auth.passwords import hash_password, validate_password
 from atajo.features.auth.schemas import AuthResponse, PasswordResetConfirmation
-from atajo.features.auth.service import (
-    create_other_method_error,
-    refuse_deleted_account,
-    start_session,
-)
 from atajo.features.auth.sessions import revoke_user_sessions
 from atajo.models.auth import CodePurpose
 
@@ -30,8 +27,7 @@ def request_password_reset(session: Session, settings: Settings, email_text: str
     if user is None:
         return
     refuse_deleted_account(settings, user)
-    # An unconfirmed address from a provider may belong to someone else by now.
-    if user.password_hash is None and user.email_verified_at is None:
+    if not is_email_trusted(session, user):
         raise create_other_method_error(session, user)
     request_code(session, settings, user, CodePurpose.RESET_PASSWORD, email)
 

@@ -1,23 +1,24 @@
 """Sign-in with Apple or Google. An identity is its provider and subject, never its address."""
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col
+from sqlmodel import Session, col, func, select
 
 from atajo.adapters.container import Adapters
 from atajo.adapters.sign_in.id_tokens import create_token_error
 from atajo.adapters.sign_in.protocol import PlatformCredential, PlatformIdentity
 from atajo.core.clock import get_current_time
 from atajo.core.errors import NotConfiguredError
+from atajo.core.i18n import Locale
 from atajo.core.settings import Settings
-from atajo.features.auth.credentials import find_user_by_email, normalize_email
-from atajo.features.auth.schemas import AuthResponse, PlatformSignInRequest
-from atajo.features.auth.service import (
+from atajo.features.auth.access import (
     create_other_method_error,
-    flush_user_email,
     refuse_deleted_account,
     start_session,
 )
-from atajo.models.auth import Identity, UsedNonce
+from atajo.features.auth.codes import issue_code
+from atajo.features.auth.emails import find_user_by_email, flush_user_email, normalize_email
+from atajo.features.auth.schemas import AuthResponse, PlatformSignInRequest
+from atajo.models.auth import CodePurpose, Identity, UsedNonce
 from atajo.models.user import User
 
 
@@ -29,15 +30,24 @@ def sign_in_with_platform(
         raise NotConfiguredError(f"{request.provider} sign-in")
     credential = PlatformCredential(request.id_token, request.nonce, request.authorization_code)
     platform_identity = provider.verify(credential)
-    refresh_token = provider.obtain_refresh_token(credential)
+    subject = platform_identity.subject
 
     if request.nonce:
         consume_nonce(session, request.nonce)
-    identity = session.get(Identity, (request.provider, platform_identity.subject))
+    # The lock serializes concurrent first sign-ins, which would each create an account.
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(subject, 0))))
+    identity = session.get(Identity, (request.provider, subject))
     if identity is None:
-        identity = create_identity(session, settings, request, platform_identity)
-    identity.refresh_token = refresh_token or identity.refresh_token
-    return start_session(session, settings, session.get_one(User, identity.user_id))
+        user = create_platform_user(session, settings, platform_identity, request.locale)
+        identity = Identity(provider=request.provider, subject=subject, user_id=user.id)
+        session.add(identity)
+    response = start_session(session, settings, session.get_one(User, identity.user_id))
+
+    # After the commit, so that a refused sign-in obtains no token that nobody would revoke.
+    if refresh_token := provider.obtain_refresh_token(credential):
+        identity.refresh_token = refresh_token
+        session.commit()
+    return response
 
 
 def consume_nonce(session: Session, nonce: str) -> None:
@@ -46,22 +56,17 @@ def consume_nonce(session: Session, nonce: str) -> None:
         raise create_token_error("nonce already used")
 
 
-def create_identity(
-    session: Session,
-    settings: Settings,
-    request: PlatformSignInRequest,
-    platform_identity: PlatformIdentity,
-) -> Identity:
+def create_platform_user(
+    session: Session, settings: Settings, platform_identity: PlatformIdentity, locale: Locale
+) -> User:
     email = normalize_email(platform_identity.email) if platform_identity.email else None
     if email and (existing_user := find_user_by_email(session, email)):
         refuse_deleted_account(settings, existing_user)
         raise create_other_method_error(session, existing_user)
-    user = User(email=email, locale=request.locale)
+    user = User(email=email, locale=locale)
+    flush_user_email(session, user)
     if email and platform_identity.is_email_current:
         user.email_verified_at = get_current_time()
-    flush_user_email(session, user)
-    identity = Identity(
-        provider=request.provider, subject=platform_identity.subject, user_id=user.id
-    )
-    session.add(identity)
-    return identity
+    elif email:
+        issue_code(session, settings, user, CodePurpose.CONFIRM_EMAIL, email)
+    return user

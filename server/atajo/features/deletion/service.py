@@ -9,13 +9,14 @@ from atajo.core.clock import get_current_time
 from atajo.core.errors import ConflictError
 from atajo.core.notifications import notify_all_links_changed
 from atajo.core.settings import Settings
+from atajo.features.auth.access import is_email_trusted
 from atajo.features.auth.codes import (
     create_expired_code_error,
     redeem_code,
     request_code,
     revoke_user_codes,
 )
-from atajo.features.auth.credentials import find_user_by_email, normalize_email
+from atajo.features.auth.emails import find_user_by_email, normalize_email
 from atajo.features.auth.sessions import revoke_user_sessions
 from atajo.features.mail.outbox import enqueue_member_mail
 from atajo.models.auth import CodePurpose, Identity, TokenRevocation
@@ -47,12 +48,15 @@ def enqueue_token_revocations(session: Session, user: User) -> None:
                 )
             )
             identity.refresh_token = None
+        elif identity.provider == "apple":
+            # Apple requires instructions for revoking by hand when we hold no token.
+            enqueue_member_mail(session, user, "revoke_apple")
 
 
 def request_deletion_code(session: Session, settings: Settings, email_text: str) -> None:
     email = normalize_email(email_text)
     user = find_user_by_email(session, email)
-    if user and user.deletion_requested_at is None:
+    if user and user.deletion_requested_at is None and is_email_trusted(session, user):
         request_code(session, settings, user, CodePurpose.DELETE_ACCOUNT, email)
 
 

@@ -4,7 +4,7 @@ from atajo.core.errors import NotConfiguredError
 from atajo.dependencies import AdaptersDep
 
 
-async def require_mailer(adapters: AdaptersDep) -> None:
+def require_mailer(adapters: AdaptersDep) -> None:
     if adapters.mailer is None:
         raise NotConfiguredError("SMTP")
 

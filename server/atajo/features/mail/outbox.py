@@ -53,7 +53,7 @@ def enqueue_team_mail(
     if settings.support_email is None:
         return
     if author:
-        body = f"From {author.username or author.id} <{author.email}>\n\n{body}"
+        body = f"From {describe_author(author)}\n\n{body}"
     session.add(
         OutgoingMail(
             user_id=author.id if author else None,
@@ -63,3 +63,10 @@ def enqueue_team_mail(
             text_body=body,
         )
     )
+
+
+def describe_author(author: User) -> str:
+    name = author.username or author.id
+    if author.email is None:
+        return f"{name} (no e-mail address)"
+    return f"{name} <{author.email}>" + ("" if author.email_verified_at else " (unconfirmed)")

@@ -7,20 +7,19 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session
 
 from atajo.core.clock import get_current_time
-from atajo.core.errors import ConflictError, InvalidInputError
+from atajo.core.errors import AppError, ConflictError, InvalidInputError
 from atajo.core.i18n import Locale
 from atajo.core.rate_limits import enforce_rate_limit
 from atajo.core.settings import Settings
 from atajo.features.auth.codes import redeem_code, request_code, revoke_user_codes
-from atajo.features.auth.credentials import (
+from atajo.features.auth.emails import (
+    create_email_taken_error,
     find_user_by_email,
-    hash_password,
+    flush_user_email,
     normalize_email,
-    validate_password,
-    verify_password,
 )
 from atajo.features.auth.limits import PASSWORD_ATTEMPTS
-from atajo.features.auth.service import create_email_taken_error, flush_user_email
+from atajo.features.auth.passwords import hash_password, validate_password, verify_password
 from atajo.features.auth.sessions import revoke_user_sessions
 from atajo.features.mail.outbox import enqueue_member_mail
 from atajo.features.users.schemas import EmailChangeRequest, PasswordUpdate
@@ -28,6 +27,8 @@ from atajo.models.auth import CodePurpose
 from atajo.models.user import User
 
 USERNAME_PATTERN = re.compile(r"[a-z0-9_]{3,20}")
+# Posts under these names would pass for ours.
+RESERVED_USERNAMES = {"admin", "atajo", "support"}
 
 
 def set_locale(session: Session, user: User, locale: Locale) -> None:
@@ -39,13 +40,17 @@ def set_username(session: Session, user: User, username: str) -> None:
     if not USERNAME_PATTERN.fullmatch(username):
         message = f"username must match {USERNAME_PATTERN.pattern}."
         raise InvalidInputError("username_invalid", message, {"field": "username"})
+    if username in RESERVED_USERNAMES:
+        raise create_username_taken_error()
     user.username = username
     try:
         session.commit()
     except IntegrityError as error:
-        raise ConflictError(
-            "username_taken", "That name is taken", {"field": "username"}
-        ) from error
+        raise create_username_taken_error() from error
+
+
+def create_username_taken_error() -> AppError:
+    return ConflictError("username_taken", "That name is taken", {"field": "username"})
 
 
 def change_password(
@@ -57,6 +62,9 @@ def change_password(
     user.password_hash = hash_password(request.new_password)
     revoke_user_sessions(session, user, except_id=session_id)
     revoke_user_codes(session, user)
+    if user.email_verified_at:
+        parameters = {"contact_email": settings.contact_email}
+        enqueue_member_mail(session, user, "password_changed", parameters)
     session.commit()
 
 

@@ -8,6 +8,7 @@
   <label for="code">{{ translate("deletion.code") }}</label>
   <input id="code" name="code" dir="ltr" inputmode="numeric" autocomplete="one-time-code" required>
   {% if error_key %}<p class="error" role="alert">{{ translate(error_key) }}</p>{% endif %}
-  <button>{{ translate("deletion.confirm") }}</button>
+  <button class="danger">{{ translate("deletion.confirm") }}</button>
+  <p class="help">{{ translate("deletion.help", contact_email=contact_email) }}</p>
 </form>
 {% endblock %}

@@ -7,5 +7,6 @@
   <input id="email" name="email" type="email" dir="ltr" autocomplete="email" required value="{{ email }}">
   {% if error_key %}<p class="error" role="alert">{{ translate(error_key) }}</p>{% endif %}
   <button>{{ translate("deletion.send_code") }}</button>
+  <p class="help">{{ translate("deletion.help", contact_email=contact_email) }}</p>
 </form>
 {% endblock %}

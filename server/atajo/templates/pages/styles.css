@@ -102,6 +102,21 @@ button {
   font-weight: 600;
   cursor: pointer;
 }
+button:active {
+  opacity: 0.8;
+}
+button.danger {
+  background: var(--danger);
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+.help {
+  margin: 16px 0 0;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+}
 .error {
   margin: 8px 0 0;
   color: var(--danger);

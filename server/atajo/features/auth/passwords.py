@@ -1,36 +1,15 @@
-"""E-mail addresses and passwords."""
-
 import unicodedata
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from email_validator import EmailNotValidError, validate_email
-from sqlmodel import Session, select
 
 from atajo.core.errors import InvalidInputError
-from atajo.models.user import User
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
-MAX_EMAIL_LENGTH = 254
 
 # OWASP's minimum. The library's 64 MiB default would let ten sign-ins take 640 MiB at once.
 password_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
-
-
-def normalize_email(text: str) -> str:
-    try:
-        # The slice keeps an oversized address invalid and the validator's work bounded.
-        address = validate_email(
-            text.strip()[: MAX_EMAIL_LENGTH + 1], check_deliverability=False, allow_smtputf8=False
-        )
-    except EmailNotValidError as error:
-        raise InvalidInputError("email_invalid", f"email: {error}", {"field": "email"}) from error
-    return str(address.ascii_email).lower()
-
-
-def find_user_by_email(session: Session, email: str) -> User | None:
-    return session.exec(select(User).where(User.email == email)).first()
 
 
 def validate_password(password: str, field: str) -> None:
