@@ -54,7 +54,7 @@ def render_form(
 ) -> HTMLResponse:
     """Render a form, with the catalog's `error.<code>` if `error` refused its submission."""
     if error is None:
-        return render_page(template_name, locale, error_key=None, **values)
+        return render_page(template_name, locale, 200, error_key=None, **values)
     error_key = f"error.{error.code}"
     response = render_page(template_name, locale, error.status_code, error_key=error_key, **values)
     response.headers.update(error.headers)

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Enum, TypeDecorator, select
 
 from atajo.core.clock import get_current_time
+from atajo.models.user import User
 
 
 def fill_tables(session, tables, user, link):
@@ -21,15 +22,18 @@ def fill_tables(session, tables, user, link):
 
 
 def build_value(connection, column, user, link):
-    for foreign_key in column.foreign_keys:
-        return connection.execute(select(foreign_key.column).limit(1)).scalar_one()
+    if column.name == "id":
+        return uuid4()
     if column.name == "link_id":
         return link.id
+    if column.foreign_keys and not column.references(User.__table__.c.id):
+        [foreign_key] = column.foreign_keys
+        return connection.execute(select(foreign_key.column)).scalar_one()
     if isinstance(column.type, Enum):
         return column.type.enums[0]
     column_type = column.type.impl if isinstance(column.type, TypeDecorator) else column.type
     return {
-        UUID: uuid4() if column.name == "id" else user.id,
+        UUID: user.id,
         bool: False,
         bytes: b"x",
         date: get_current_time().date(),
