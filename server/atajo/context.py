@@ -17,6 +17,8 @@ class AppContext:
     adapters: Adapters
     engine: Engine
     shutdown_event: Event = field(default_factory=Event)
+    # Set while a server process cannot connect to the database.
+    database_outage: Event = field(default_factory=Event)
 
     def open_session(self) -> Session:
         # Rows stay readable after a commit, without a query that would begin a new transaction.

@@ -36,12 +36,19 @@ async def get_adapters(context: ContextDep) -> Adapters:
     return context.adapters
 
 
+def require_database(context: AppContext) -> None:
+    """Fail at once in an outage, where each queued request would wait for its own timeout."""
+    if context.database_outage.is_set():
+        raise UnavailableError("service_unavailable", "The database is unavailable.")
+
+
 async def open_session(request: Request, context: ContextDep) -> AsyncIterator[Session]:
     """Yield a session that the endpoint commits itself.
 
     A request waits for a connection here, without holding a thread. Otherwise requests that
     wait for the pool take every thread, and those that hold a connection cannot finish.
     """
+    require_database(context)
     semaphore: asyncio.Semaphore = request.app.state.database_semaphore
     try:
         async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
@@ -50,6 +57,7 @@ async def open_session(request: Request, context: ContextDep) -> AsyncIterator[S
         raise UnavailableError("service_unavailable", "No database connection is free.") from error
     session = context.open_session()
     try:
+        require_database(context)
         yield session
     finally:
         try:

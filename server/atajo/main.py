@@ -9,7 +9,9 @@ from atajo.adapters.container import Adapters, create_adapters
 from atajo.context import AppContext, create_context
 from atajo.core.error_handlers import register_error_handlers
 from atajo.core.logging_config import configure_logging
-from atajo.core.middleware import DEFAULT_MAX_BODY_BYTES, BodyLimitMiddleware, ResponseMiddleware
+from atajo.core.middleware.body_limit import DEFAULT_MAX_BODY_BYTES, BodyLimitMiddleware
+from atajo.core.middleware.default_headers import DefaultHeadersMiddleware
+from atajo.core.middleware.request_log import RequestLogMiddleware
 from atajo.core.service_hosts import record_service_host
 from atajo.core.settings import Settings
 from atajo.features.redirects.middleware import RedirectMiddleware
@@ -19,8 +21,8 @@ from atajo.routes import api_router, pages_router
 
 
 def create_production_app() -> FastAPI:
-    configure_logging()
     settings = Settings()
+    configure_logging(settings.log_level)
     return create_app(settings, create_adapters(settings))
 
 
@@ -33,10 +35,12 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         openapi_url=None,
         redirect_slashes=False,
         generate_unique_id_function=get_operation_id,
+        # FastAPI would look for an OpenTelemetry provider on every request, redirects included.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = create_context(settings, adapters)
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
-    app.state.redirects = redirects = RedirectRuntime(settings)
+    app.state.redirects = RedirectRuntime(app.state.context)
     register_error_handlers(app)
     app.include_router(api_router)
     app.include_router(pages_router)
@@ -44,13 +48,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     # The middleware added last runs first.
     max_bytes_by_path = {"/api/links/import": MAX_FILE_BYTES + DEFAULT_MAX_BODY_BYTES}
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=max_bytes_by_path)
-    app.add_middleware(ResponseMiddleware)
-    app.add_middleware(
-        RedirectMiddleware,
-        cache=redirects.cache,
-        click_writer=redirects.click_writer,
-        hash_key=settings.sign("device-hash", "key"),
-    )
+    app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RedirectMiddleware, runtime=app.state.redirects)
     return app
 
 
@@ -63,6 +63,6 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     with context.open_session() as session:
         record_service_host(session, context.settings.default_hostname)
-    async with app.state.redirects.run():
+    async with app.state.redirects.run_tasks():
         yield
     context.engine.dispose()

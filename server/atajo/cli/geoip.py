@@ -13,6 +13,10 @@ commands = typer.Typer()
 @commands.command("import-geoip")
 def import_geoip(
     file: Annotated[Path | None, typer.Argument(exists=True, dir_okay=False)] = None,
+    allow_smaller: Annotated[
+        bool,
+        typer.Option("--allow-smaller", help="Accept far fewer ranges than the last import had."),
+    ] = False,
 ) -> None:
     """Load DB-IP City Lite from FILE (.csv or .csv.gz), or download the current file."""
     with (
@@ -20,5 +24,9 @@ def import_geoip(
         nullcontext(file) if file else download_file(context.adapters.geoip_source) as path,
         context.open_session() as session,
     ):
-        range_count = import_file(session, path, lambda count: typer.echo(f"Read {count:,} ranges"))
+        range_count = import_file(session, path, print_progress, allow_smaller)
     typer.echo(f"Imported {range_count:,} ranges.")
+
+
+def print_progress(range_count: int) -> None:
+    typer.echo(f"Read {range_count:,} ranges.")

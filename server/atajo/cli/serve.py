@@ -21,6 +21,10 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "server_header": False,
     # A stalled request must not delay the final click flush until the process is killed.
     "timeout_graceful_shutdown": 5,
+    # Longer than a proxy keeps an idle connection (Caddy: 120), or it could reuse a closing one.
+    "timeout_keep_alive": 130,
+    # uvicorn kills a worker that misses this ping, and its buffered clicks with it.
+    "timeout_worker_healthcheck": 30,
     "ws": "none",
 }
 
@@ -40,6 +44,7 @@ def run_server(
             host=host,
             port=port,
             workers=workers,
+            forwarded_allow_ips=context.settings.forwarded_allow_ips,
             **UVICORN_OPTIONS,
         )
 
@@ -47,8 +52,8 @@ def run_server(
 @commands.command("worker")
 def run_worker() -> None:
     """Run the jobs: mail, previews, checks, invoices, erasure and geolocation updates."""
-    configure_logging()
     with open_context() as context:
+        configure_logging(context.settings.log_level)
         require_current_schema(context.engine)
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             signal.signal(signal_number, lambda *_: context.shutdown_event.set())

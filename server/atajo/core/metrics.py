@@ -1,4 +1,7 @@
-"""Prometheus metrics. With several workers, each writes to PROMETHEUS_MULTIPROC_DIR."""
+"""Prometheus metrics. With several workers, each writes to PROMETHEUS_MULTIPROC_DIR.
+
+There are only counters and histograms, whose sums stay right when a worker dies.
+"""
 
 import os
 
@@ -11,6 +14,11 @@ redirect_count = Counter("atajo_redirects", "Redirects served.")
 cache_miss_count = Counter("atajo_redirect_cache_misses", "Short URLs read from the database.")
 stored_click_count = Counter("atajo_clicks_stored", "Clicks stored, without duplicates.")
 dropped_click_count = Counter("atajo_clicks_dropped", "Clicks lost before they were stored.")
+click_write_delay = Histogram(
+    "atajo_click_write_delay_seconds",
+    "Time from the oldest click of a batch to the batch's commit.",
+    buckets=(0.1, 0.25, 1, 5, 30, 120),
+)
 request_duration = Histogram(
     "atajo_request_duration_seconds", "API and page requests.", ["route", "status"]
 )

@@ -11,6 +11,8 @@ from sqlalchemy import Engine, text
 from atajo.features.clicks.duplicates import DUPLICATE_WINDOW_MILLISECONDS, drop_duplicates
 from atajo.features.clicks.visits import PendingClick
 
+MINUTE_MILLISECONDS = 60_000
+
 # Writers lock in the same order, so they cannot deadlock. This is a statement of its own because
 # only a later statement sees the clicks that the lock's previous holder committed.
 LOCK_COUNTERS = text("""
@@ -19,12 +21,12 @@ LOCK_COUNTERS = text("""
     ORDER BY link_id FOR NO KEY UPDATE
 """)
 
-# OFFSET 0 keeps one index probe per device, whatever the planner believes about the table's size.
+# OFFSET 0 keeps one index probe per pair, whatever the planner believes about the table's size.
 SELECT_STORED_CLICKS = text("""
-    SELECT stored.* FROM json_array_elements_text(:device_hashes) AS device, LATERAL (
+    SELECT stored.* FROM jsonb_array_elements(:minute_devices) AS pair, LATERAL (
         SELECT device_hash, CAST(extract(epoch FROM clicked_at) * 1000 AS bigint) FROM clicks
-        WHERE device_hash = CAST(device AS bigint)
-            AND clicked_at BETWEEN to_timestamp(:start_seconds) AND to_timestamp(:end_seconds)
+        WHERE clicked_minute = to_timestamp(CAST(pair -> 0 AS float8) * 60)
+            AND device_hash = CAST(pair -> 1 AS bigint)
         OFFSET 0
     ) AS stored
 """)
@@ -86,12 +88,7 @@ INSERT_CLICKS = text("""
 
 def store_clicks(engine: Engine, clicks: Sequence[PendingClick]) -> int:
     """Return how many clicks were new. Storing the same batch again stores nothing."""
-    times = [click.epoch_milliseconds for click in clicks]
-    window = {
-        "device_hashes": encode_json({click.device_hash for click in clicks}),
-        "start_seconds": (min(times) - DUPLICATE_WINDOW_MILLISECONDS) / 1000,
-        "end_seconds": (max(times) + DUPLICATE_WINDOW_MILLISECONDS) / 1000,
-    }
+    window = {"minute_devices": encode_json(list_nearby_minutes(clicks))}
     link_ids = encode_json({click.link_id for click in clicks})
     with engine.begin() as connection:
         # An erased link has no counter, and its clicks are left out.
@@ -102,6 +99,16 @@ def store_clicks(engine: Engine, clicks: Sequence[PendingClick]) -> int:
         )
         connection.execute(INSERT_CLICKS, {"clicks": encode_json(new_clicks)})
     return len(new_clicks)
+
+
+def list_nearby_minutes(clicks: Sequence[PendingClick]) -> list[tuple[int, int]]:
+    """Return each (epoch minute, device_hash) that can hold the original of one of `clicks`."""
+    pairs = {
+        ((click.epoch_milliseconds + offset) // MINUTE_MILLISECONDS, click.device_hash)
+        for click in clicks
+        for offset in (-DUPLICATE_WINDOW_MILLISECONDS, DUPLICATE_WINDOW_MILLISECONDS)
+    }
+    return list(pairs)
 
 
 def encode_json(values: object) -> str:

@@ -12,10 +12,12 @@ from starlette.types import Scope
 from atajo.features.clicks.user_agents import classify_user_agent
 from atajo.models.click import ClickSource, DeviceType
 
+# These bound the time of a match and the size of a cache key.
 MAX_USER_AGENT_BYTES = 1024
+MAX_REFERRER_BYTES = 300
 # Browsers and link previewers announce a speculative request in one of these.
 PREFETCH_HEADERS = frozenset({b"sec-purpose", b"purpose", b"x-purpose", b"x-moz"})
-REFERRER_PATTERN = re.compile(rb"[a-z-]+://(?:www\.)?([a-z0-9_.-]{1,253})(?:[:/?#]|$)")
+REFERRER_PATTERN = re.compile(rb"[a-z-]+://(?:www\.)?([a-z0-9_.-]{1,253}?)\.?(?::\d+)?(?:[/?#]|$)")
 IPV4_MAPPED_PREFIX = bytes(10) + b"\xff\xff"
 
 
@@ -47,7 +49,7 @@ def build_click(
         time.time_ns() // 1_000_000,
         int.from_bytes(hmac.digest(hash_key, visitor, "sha256")[:8], signed=True),
         ip_address,
-        get_referrer_host(headers.get(b"referer", b"")[:300]),
+        get_referrer_host(headers.get(b"referer", b"")[:MAX_REFERRER_BYTES]),
         device_type,
         ClickSource.QR if is_scan else ClickSource.LINK,
     )
@@ -64,5 +66,6 @@ def normalize_ip_address(host: str) -> str | None:
 
 @lru_cache(maxsize=4096)
 def get_referrer_host(referrer: bytes) -> str:
+    """Return the host without "www.", or empty text for a missing or malformed header."""
     match = REFERRER_PATTERN.match(referrer.lower())
     return match[1].decode() if match else ""

@@ -1,89 +1,101 @@
-"""Buffers clicks in memory, and stores them in batches from one background thread."""
+"""The background thread that moves clicks from the buffer to the database."""
 
 import logging
-from collections import deque
+import time
+from collections.abc import Sequence
 from threading import Event, Thread
 
-from sqlalchemy import Engine
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy import Engine, exc
 
-from atajo.core.metrics import dropped_click_count, stored_click_count
+from atajo.core.metrics import click_write_delay, dropped_click_count, stored_click_count
+from atajo.features.clicks.buffer import ClickBuffer
 from atajo.features.clicks.storage import store_clicks
 from atajo.features.clicks.visits import PendingClick
 
 logger = logging.getLogger(__name__)
 
-# A killed process loses the clicks of about one interval.
-FLUSH_INTERVAL_SECONDS = 0.06
-RETRY_INTERVAL_SECONDS = 1
+# A killed process loses the clicks of this interval and of the write in progress.
+WRITE_INTERVAL_SECONDS = 0.05
+RETRY_INTERVAL_SECONDS = 1.0
+SHUTDOWN_TIMEOUT_SECONDS = 15.0
 MAX_BATCH_SIZE = 2000
+
+# Errors that a click's own values cause. Any other error is retried.
+INVALID_CLICK_ERRORS = (exc.DataError, exc.IntegrityError)
 
 
 class ClickWriter:
-    def __init__(self, engine: Engine, buffer_size: int) -> None:
+    def __init__(self, engine: Engine, buffer: ClickBuffer) -> None:
         self.engine = engine
-        self.buffer_size = buffer_size
-        self.buffer: deque[PendingClick] = deque()
-        self.overflow_count = 0
+        self.buffer = buffer
+        # The clicks being written. They stay here until their transaction has committed.
+        self.batch: list[PendingClick] = []
         self.reported_overflow_count = 0
         self.stop_event = Event()
-        self.thread = Thread(target=self.run, name="click-writer", daemon=True)
+        # A daemon thread cannot keep the process alive after `stop` has timed out.
+        self.thread = Thread(target=self.write_until_stopped, name="click-writer", daemon=True)
 
     def start(self) -> None:
         self.thread.start()
 
     def stop(self) -> None:
-        """Store the buffered clicks, then end the thread."""
+        """Wait until the buffer is stored, or for `SHUTDOWN_TIMEOUT_SECONDS`."""
         self.stop_event.set()
-        self.thread.join()
+        self.thread.join(SHUTDOWN_TIMEOUT_SECONDS)
+        if lost_count := self.count_unwritten_clicks():
+            report_lost_clicks(lost_count, "the database was unavailable at shutdown")
 
-    def append(self, click: PendingClick) -> None:
-        if len(self.buffer) < self.buffer_size:
-            self.buffer.append(click)
-        else:
-            self.overflow_count += 1
+    def count_unwritten_clicks(self) -> int:
+        return len(self.batch) + len(self.buffer)
 
-    def run(self) -> None:
-        interval = FLUSH_INTERVAL_SECONDS
-        while not self.stop_event.wait(interval):
-            interval = FLUSH_INTERVAL_SECONDS if self.flush() else RETRY_INTERVAL_SECONDS
-        if not self.flush():
-            drop_clicks(len(self.buffer), "the database was unavailable at shutdown")
-
-    def flush(self) -> bool:
-        """Store the clicks buffered so far. After a failure they stay buffered; return False."""
-        self.report_overflow()
-        remaining_count = len(self.buffer)
-        while remaining_count:
-            batch = [self.buffer.popleft() for _ in range(min(remaining_count, MAX_BATCH_SIZE))]
+    def write_until_stopped(self) -> None:
+        while not self.stop_event.is_set() or self.count_unwritten_clicks():
+            next_write_time = time.monotonic() + WRITE_INTERVAL_SECONDS
             try:
-                self.store_batch(batch)
+                self.write_batch()
             except Exception as error:
-                self.buffer.extendleft(reversed(batch))
-                # Only the type is logged, because PostgreSQL's message can quote an address.
-                logger.warning("%d clicks wait after %s.", len(self.buffer), type(error).__name__)
-                return False
-            remaining_count -= len(batch)
-        return True
+                logger.warning(
+                    "Cannot store %d clicks, retrying: %s",
+                    self.count_unwritten_clicks(),
+                    describe_error(error),
+                )
+                # After a failover, the old connection may still work but be read-only.
+                self.engine.dispose()
+                time.sleep(RETRY_INTERVAL_SECONDS)
+            self.report_overflow()
+            if len(self.buffer) < MAX_BATCH_SIZE:
+                self.stop_event.wait(next_write_time - time.monotonic())
 
-    def store_batch(self, batch: list[PendingClick]) -> None:
-        """Halve a batch that PostgreSQL rejects, until only the bad click is left to drop."""
+    def write_batch(self) -> None:
+        self.batch = self.batch or self.buffer.take_clicks(MAX_BATCH_SIZE)
+        if self.batch:
+            self.store_valid_clicks(self.batch)
+            click_write_delay.observe(time.time() - self.batch[0].epoch_milliseconds / 1000)
+            self.batch = []
+
+    def store_valid_clicks(self, clicks: Sequence[PendingClick]) -> None:
+        """Store `clicks`, halving a refused batch until each invalid click is isolated."""
         try:
-            stored_click_count.inc(store_clicks(self.engine, batch))
-        except (DataError, IntegrityError):
-            if len(batch) == 1:
-                drop_clicks(1, "PostgreSQL rejected its values")
-                return
-            self.store_batch(batch[: len(batch) // 2])
-            self.store_batch(batch[len(batch) // 2 :])
+            stored_click_count.inc(store_clicks(self.engine, clicks))
+        except INVALID_CLICK_ERRORS as error:
+            if len(clicks) > 1:
+                middle = len(clicks) // 2
+                self.store_valid_clicks(clicks[:middle])
+                self.store_valid_clicks(clicks[middle:])
+            else:
+                report_lost_clicks(1, f"PostgreSQL rejected it with {describe_error(error)}")
 
     def report_overflow(self) -> None:
-        new_count = self.overflow_count - self.reported_overflow_count
-        if new_count:
+        if new_count := self.buffer.overflow_count - self.reported_overflow_count:
             self.reported_overflow_count += new_count
-            drop_clicks(new_count, f"the buffer of {self.buffer_size} was full")
+            report_lost_clicks(new_count, f"the buffer of {self.buffer.capacity} was full")
 
 
-def drop_clicks(click_count: int, reason: str) -> None:
+def report_lost_clicks(click_count: int, reason: str) -> None:
     dropped_click_count.inc(click_count)
     logger.error("Dropped %d clicks: %s.", click_count, reason)
+
+
+def describe_error(error: Exception) -> str:
+    """Name the error without its message, which can quote a visitor's address."""
+    return type(error.orig if isinstance(error, exc.DBAPIError) else error).__name__

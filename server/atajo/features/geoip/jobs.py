@@ -1,5 +1,7 @@
 import logging
+from contextlib import suppress
 from datetime import timedelta
+from functools import partial
 
 from sqlmodel import col, select
 
@@ -15,6 +17,10 @@ logger = logging.getLogger(__name__)
 MAX_DATA_AGE = timedelta(days=30)
 
 
+class ImportCancelledError(Exception):
+    """The worker is shutting down."""
+
+
 def update_outdated_ranges(context: AppContext) -> None:
     if not context.settings.geoip_auto_update:
         return
@@ -28,7 +34,15 @@ def update_outdated_ranges(context: AppContext) -> None:
         acquire_lock(session.connection(), AdvisoryLock.GEOIP_IMPORT)
         # Another worker may have imported during the download.
         if session.exec(select_recent_import).first() is None:
-            import_file(session, path, lambda count: logger.info("Read %d IP ranges.", count))
+            with suppress(ImportCancelledError):
+                range_count = import_file(session, path, partial(cancel_on_shutdown, context))
+                logger.info("Imported %d IP ranges.", range_count)
+
+
+def cancel_on_shutdown(context: AppContext, range_count: int) -> None:
+    if context.shutdown_event.is_set():
+        logger.info("Cancelled the import after %d IP ranges.", range_count)
+        raise ImportCancelledError
 
 
 JOBS = [Job(update_outdated_ranges, timedelta(hours=1))]

@@ -8,7 +8,7 @@ from tempfile import TemporaryDirectory
 
 from psycopg import Cursor
 from sqlalchemy import text
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from atajo.adapters.geoip import GeoipSource
 from atajo.core.database import AdvisoryLock, acquire_lock
@@ -17,19 +17,24 @@ from atajo.features.geoip.parser import IpRangeRow, parse_ranges
 from atajo.models.geoip import GeoipImport
 
 PROGRESS_ROW_COUNT = 250_000
+# A plain file that is cut at the end of a line shows no other sign of truncation.
+MAX_LOST_RANGE_COUNT = 1_000_000
 
 COPY_RANGES = (
     "COPY ip_ranges_import (start_address, end_address, country, region, city) FROM STDIN (FREEZE)"
 )
-# Look-ups wait only for the last three statements, which take milliseconds.
+# Look-ups wait only for the last three statements, which take milliseconds. They would
+# also queue behind a DROP that waits for a running backup, hence the timeout.
 SWAP_TABLES = text("""
     ALTER TABLE ip_ranges_import ADD CONSTRAINT ip_ranges_import_pkey PRIMARY KEY (start_address);
     ANALYZE ip_ranges_import;
+    SET LOCAL lock_timeout = '10s';
     DROP TABLE ip_ranges;
     ALTER TABLE ip_ranges_import RENAME TO ip_ranges;
     ALTER TABLE ip_ranges RENAME CONSTRAINT ip_ranges_import_pkey TO ip_ranges_pkey
 """)
 
+# Receives the number of ranges read so far. An exception from it cancels the import.
 ProgressCallback = Callable[[int], None]
 
 
@@ -42,19 +47,34 @@ def download_file(source: GeoipSource) -> Iterator[Path]:
         yield path
 
 
-def import_file(session: Session, path: Path, report_progress: ProgressCallback) -> int:
+def import_file(
+    session: Session, path: Path, report_progress: ProgressCallback, allow_smaller: bool = False
+) -> int:
     """Return the number of ranges. After an error, the previous ranges remain."""
-    open_file = gzip.open if path.suffix == ".gz" else open
+    open_file = gzip.open if path.suffix.lower() == ".gz" else open
     acquire_lock(session.connection(), AdvisoryLock.GEOIP_IMPORT)
     session.connection().execute(text("CREATE TABLE ip_ranges_import (LIKE ip_ranges)"))
-    with open_file(path, "rt", encoding="utf-8-sig") as lines:
+    with open_file(path, "rb") as lines:
         range_count = copy_ranges(session, parse_ranges(lines), report_progress)
     if range_count == 0:
         raise InvalidInputError("geoip_malformed", "Line 1: the file has no ranges")
+    if not allow_smaller:
+        check_range_count(session, range_count)
     session.connection().execute(SWAP_TABLES)
     session.add(GeoipImport(range_count=range_count))
     session.commit()
     return range_count
+
+
+def check_range_count(session: Session, range_count: int) -> None:
+    newest_first = col(GeoipImport.imported_at).desc()
+    previous_count = session.exec(select(GeoipImport.range_count).order_by(newest_first)).first()
+    if previous_count and previous_count - range_count > MAX_LOST_RANGE_COUNT:
+        raise InvalidInputError(
+            "geoip_malformed",
+            f"Line {range_count}: the file ends here and the previous one had {previous_count} "
+            "ranges, so it may be truncated. Pass --allow-smaller if it is complete.",
+        )
 
 
 def copy_ranges(

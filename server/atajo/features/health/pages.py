@@ -2,11 +2,10 @@ import hmac
 
 from fastapi import APIRouter, Response
 from prometheus_client import CONTENT_TYPE_LATEST
-from sqlmodel import select
 
 from atajo.core.errors import NotConfiguredError, UnauthorizedError
 from atajo.core.metrics import render_metrics
-from atajo.dependencies import SessionDep, SettingsDep
+from atajo.dependencies import ContextDep, SettingsDep, require_database
 from atajo.features.auth.dependencies import BearerCredentials
 
 router = APIRouter()
@@ -18,8 +17,9 @@ async def check_liveness() -> dict[str, str]:
 
 
 @router.get("/health/ready")
-def check_readiness(session: SessionDep) -> dict[str, str]:
-    session.exec(select(1))
+async def check_readiness(context: ContextDep) -> dict[str, str]:
+    """Report the change listener's last probe, so that a busy pool does not fail the check."""
+    require_database(context)
     return {"status": "ok"}
 
 

@@ -1,64 +1,75 @@
-"""Evicts cached targets when any process commits a change."""
+"""Keeps a process's cache current, and detects database outages as it does."""
 
 import asyncio
 import logging
-from typing import Any
 
 import psycopg
 
-from atajo.core.database import CONNECTION_OPTIONS, DATABASE_TIMEOUT_SECONDS
+from atajo.context import AppContext
+from atajo.core.async_database import fetch_rows, open_connection
 from atajo.core.notifications import ALL_LINKS_PAYLOAD, REDIRECT_CHANNEL
 from atajo.features.redirects.cache import RedirectCache
 
 logger = logging.getLogger(__name__)
 
 PROBE_INTERVAL_SECONDS = 0.5
-RECONNECT_DELAY_SECONDS = 0.25
-
-Connection = psycopg.AsyncConnection[tuple[Any, ...]]
+RECONNECT_INTERVAL_SECONDS = 0.25
 
 
 class ChangeListener:
-    def __init__(self, database_url: str, cache: RedirectCache) -> None:
-        self.database_url = database_url
+    def __init__(self, context: AppContext, cache: RedirectCache) -> None:
+        self.context = context
         self.cache = cache
-        self.ready_event = asyncio.Event()
 
-    async def run(self) -> None:
-        """Listen until cancelled. While the database is unreachable, the cache keeps serving."""
+    async def subscribe(self) -> psycopg.AsyncConnection:
+        """LISTEN and then clear the cache, so that no change falls between the two."""
+        connection = await open_connection(self.context.settings.database_url)
+        try:
+            await fetch_rows(connection, f"LISTEN {REDIRECT_CHANNEL}")
+            self.cache.evict_all_links()
+            await self.refresh_service_hosts(connection)
+        except BaseException:
+            await connection.close()
+            raise
+        return connection
+
+    async def listen_forever(self, connection: psycopg.AsyncConnection) -> None:
+        """Apply the notifications of a `subscribe` connection, and replace it when it fails."""
         while True:
             try:
-                await self.listen()
-            except (psycopg.Error, TimeoutError) as error:
-                if self.ready_event.is_set():
-                    logger.warning("The change listener disconnected: %s.", type(error).__name__)
-            self.ready_event.clear()
-            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+                await self.apply_notifications(connection)
+            except psycopg.Error as error:
+                logger.warning("The change listener lost its connection: %s", type(error).__name__)
+            finally:
+                await connection.close()
+            connection = await self.resubscribe()
 
-    async def listen(self) -> None:
-        conninfo = psycopg.conninfo.make_conninfo(self.database_url, **CONNECTION_OPTIONS)
-        connection = await Connection.connect(conninfo, autocommit=True)
-        try:
-            await connection.execute(f"LISTEN {REDIRECT_CHANNEL}")
-            # Changes made before LISTEN were missed.
-            self.cache.clear()
-            while True:
-                await self.refresh_service_hosts(connection)
-                self.ready_event.set()
-                async for notification in connection.notifies(timeout=PROBE_INTERVAL_SECONDS):
-                    self.apply_change(notification.payload)
-        finally:
-            await connection.close()
+    async def apply_notifications(self, connection: psycopg.AsyncConnection) -> None:
+        while True:
+            async for notification in connection.notifies(timeout=PROBE_INTERVAL_SECONDS):
+                if notification.payload == ALL_LINKS_PAYLOAD:
+                    self.cache.evict_all_links()
+                else:
+                    self.cache.evict_link(notification.payload)
+            await self.refresh_service_hosts(connection)
 
-    async def refresh_service_hosts(self, connection: Connection) -> None:
-        """This query is also the probe that detects a dead connection."""
-        async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS):
-            cursor = await connection.execute("SELECT hostname FROM service_hosts")
-            self.cache.service_hosts = frozenset(row[0] for row in await cursor.fetchall())
+    async def refresh_service_hosts(self, connection: psycopg.AsyncConnection) -> None:
+        """This query is also the probe: a dead connection is as silent as an idle one."""
+        rows = await fetch_rows(connection, "SELECT hostname FROM service_hosts")
+        self.cache.service_hosts = frozenset(hostname for (hostname,) in rows)
 
-    def apply_change(self, payload: str) -> None:
-        if payload == ALL_LINKS_PAYLOAD:
-            self.cache.clear()
-        else:
-            domain, _, slug = payload.partition("/")
-            self.cache.evict((domain, slug))
+    async def resubscribe(self) -> psycopg.AsyncConnection:
+        """Retry until it succeeds. The cache keeps serving in the meantime."""
+        outage = self.context.database_outage
+        while True:
+            try:
+                connection = await self.subscribe()
+            except psycopg.Error as error:
+                if not outage.is_set():
+                    logger.error("The database is unreachable: %s", error)
+                    outage.set()
+                await asyncio.sleep(RECONNECT_INTERVAL_SECONDS)
+            else:
+                logger.info("The change listener is connected again.")
+                outage.clear()
+                return connection

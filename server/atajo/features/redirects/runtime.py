@@ -3,36 +3,40 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import partial
 
+from atajo.context import AppContext
 from atajo.core.database import create_database_engine
-from atajo.core.settings import Settings
+from atajo.features.clicks.buffer import ClickBuffer
 from atajo.features.clicks.writer import ClickWriter
 from atajo.features.redirects.cache import RedirectCache
 from atajo.features.redirects.listener import ChangeListener
-from atajo.features.redirects.targets import load_targets
+from atajo.features.redirects.loader import TargetLoader
 
 
 class RedirectRuntime:
-    def __init__(self, settings: Settings) -> None:
-        # One connection for cache misses and one for clicks, so that API load delays neither.
-        self.engine = create_database_engine(settings.database_url, pool_size=2)
-        self.cache = RedirectCache(
-            partial(load_targets, self.engine.execution_options(isolation_level="AUTOCOMMIT")),
-            settings.redirect_cache_megabytes * 1024 * 1024,
-        )
-        self.listener = ChangeListener(settings.database_url, self.cache)
-        self.click_writer = ClickWriter(self.engine, settings.click_buffer_size)
+    """The loader, listener and writer have a connection each, so API load delays none of them."""
+
+    def __init__(self, context: AppContext) -> None:
+        settings = context.settings
+        self.hash_key = settings.sign("device-hash", "key")
+        self.cache = RedirectCache(settings.redirect_cache_megabytes * 1024**2)
+        self.loader = TargetLoader(context, self.cache)
+        self.listener = ChangeListener(context, self.cache)
+        self.click_buffer = ClickBuffer(settings.click_buffer_size)
+        self.writer_engine = create_database_engine(settings.database_url, pool_size=1)
 
     @asynccontextmanager
-    async def run(self) -> AsyncIterator[None]:
-        listener_task = asyncio.create_task(self.listener.run())
-        await self.listener.ready_event.wait()
-        self.click_writer.start()
+    async def run_tasks(self) -> AsyncIterator[None]:
+        """Run the listener and the writer, and store the buffered clicks on exit."""
+        connection = await self.listener.subscribe()
+        listener_task = asyncio.create_task(self.listener.listen_forever(connection))
+        writer = ClickWriter(self.writer_engine, self.click_buffer)
+        writer.start()
         try:
             yield
         finally:
-            await asyncio.to_thread(self.click_writer.stop)
+            await asyncio.to_thread(writer.stop)
+            self.writer_engine.dispose()
             listener_task.cancel()
             await asyncio.wait([listener_task])
-            self.engine.dispose()
+            await self.loader.close()

@@ -4,26 +4,18 @@ import time
 from collections.abc import Collection
 from typing import NamedTuple
 
-from sqlalchemy import Engine, bindparam, select, tuple_
+from psycopg import AsyncConnection
+from pydantic_core import to_json
+from sqlalchemy import JSON, Compiled, bindparam, func, literal_column, select, true
+from sqlalchemy.dialects.postgresql.psycopg import PGDialect_psycopg
 from sqlmodel import col
 
+from atajo.core.async_database import fetch_rows
 from atajo.features.links.availability import UNAVAILABLE_REASON, UnavailableReason
 from atajo.models.link import Link
 
-# (Link.domain, Link.slug)
-LinkKey = tuple[str, str]
-
+# The owner chose these states, so the owner's fallback URL applies to them and to no other.
 FALLBACK_REASONS = (UnavailableReason.PAUSED, UnavailableReason.EXPIRED)
-
-SELECT_TARGETS = select(
-    col(Link.domain),
-    col(Link.slug),
-    col(Link.id),
-    col(Link.long_url),
-    col(Link.fallback_url),
-    col(Link.expires_at),
-    UNAVAILABLE_REASON,
-).where(tuple_(col(Link.domain), col(Link.slug)).in_(bindparam("keys", expanding=True)))
 
 
 class RedirectTarget(NamedTuple):
@@ -31,6 +23,7 @@ class RedirectTarget(NamedTuple):
     long_url: bytes
     fallback_url: bytes | None
     expiry_timestamp: float | None
+    # The reason at the time of the read.
     stored_reason: str | None
 
     def get_unavailable_reason(self) -> str | None:
@@ -45,16 +38,45 @@ class RedirectTarget(NamedTuple):
         return self.fallback_url if reason in FALLBACK_REASONS else None
 
 
-def load_targets(engine: Engine, keys: Collection[LinkKey]) -> dict[LinkKey, RedirectTarget]:
-    with engine.connect() as connection:
-        rows = connection.execute(SELECT_TARGETS, {"keys": list(keys)}).all()
+def compile_target_statement() -> Compiled:
+    """The text is the same for any number of keys, so psycopg prepares it.
+
+    LIMIT keeps one index probe per key, whatever the planner believes about the table's size.
+    """
+    keys = func.json_array_elements_text(bindparam("keys", type_=JSON)).table_valued("value")
+    link = (
+        select(
+            col(Link.id),
+            col(Link.long_url),
+            col(Link.fallback_url),
+            col(Link.expires_at),
+            UNAVAILABLE_REASON,
+        )
+        .where(col(Link.domain) == func.split_part(keys.c.value, "/", 1))
+        .where(col(Link.slug) == func.split_part(keys.c.value, "/", 2))
+        .limit(literal_column("1"))
+        .lateral()
+    )
+    statement = select(keys.c.value, link).join_from(keys, link, true())
+    return statement.compile(dialect=PGDialect_psycopg())  # type: ignore[no-untyped-call]
+
+
+SELECT_TARGETS = compile_target_statement()
+
+
+async def select_targets(
+    connection: AsyncConnection, link_keys: Collection[str]
+) -> dict[str, RedirectTarget]:
+    """Return the targets of the `link_keys` that exist."""
+    parameters = SELECT_TARGETS.construct_params({"keys": to_json(link_keys).decode()})
+    rows = await fetch_rows(connection, SELECT_TARGETS.string, parameters)
     return {
-        (domain, slug): RedirectTarget(
+        link_key: RedirectTarget(
             link_id,
             long_url.encode(),
             fallback_url.encode() if fallback_url else None,
             expires_at.timestamp() if expires_at else None,
             reason,
         )
-        for domain, slug, link_id, long_url, fallback_url, expires_at, reason in rows
+        for link_key, link_id, long_url, fallback_url, expires_at, reason in rows
     }

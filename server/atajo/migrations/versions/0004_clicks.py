@@ -11,10 +11,16 @@ down_revision = "0003"
 def upgrade() -> None:
     op.create_table(
         "clicks",
-        sa.Column("device_hash", sa.BigInteger(), nullable=False),
-        sa.Column("clicked_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False, cache=1000), nullable=False),
         sa.Column("link_id", sa.BigInteger(), nullable=False),
+        sa.Column("clicked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_hash", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "clicked_minute",
+            sa.DateTime(timezone=True),
+            sa.Computed("date_bin('1 minute', clicked_at, 'epoch')", persisted=True),
+            nullable=False,
+        ),
         sa.Column("country", sa.String(), nullable=False),
         sa.Column("region", sa.String(), nullable=False),
         sa.Column("city", sa.String(), nullable=False),
@@ -37,9 +43,11 @@ def upgrade() -> None:
             sa.Enum("link", "qr", name="clicksource", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.PrimaryKeyConstraint("device_hash", "clicked_at", name=op.f("clicks_pkey")),
+        sa.PrimaryKeyConstraint("link_id", "clicked_at", "device_hash", name=op.f("clicks_pkey")),
     )
-    op.create_index("clicks_link_time_idx", "clicks", ["link_id", "clicked_at"], unique=False)
+    op.create_index(
+        "clicks_minute_device_idx", "clicks", ["clicked_minute", "device_hash"], unique=False
+    )
     op.create_table(
         "daily_clicks",
         sa.Column("link_id", sa.BigInteger(), nullable=False),
@@ -66,9 +74,9 @@ def upgrade() -> None:
         "location_clicks",
         sa.Column("link_id", sa.BigInteger(), nullable=False),
         sa.Column("click_count", sa.BigInteger(), nullable=False),
-        sa.Column("country", sa.String(), nullable=False),
-        sa.Column("region", sa.String(), nullable=False),
-        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("country", sa.String(collation="C"), nullable=False),
+        sa.Column("region", sa.String(collation="C"), nullable=False),
+        sa.Column("city", sa.String(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint(
             "link_id", "country", "region", "city", name=op.f("location_clicks_pkey")
         ),
@@ -77,7 +85,7 @@ def upgrade() -> None:
         "traffic_clicks",
         sa.Column("link_id", sa.BigInteger(), nullable=False),
         sa.Column("click_count", sa.BigInteger(), nullable=False),
-        sa.Column("referrer_host", sa.String(), nullable=False),
+        sa.Column("referrer_host", sa.String(collation="C"), nullable=False),
         sa.Column(
             "device_type",
             sa.Enum(

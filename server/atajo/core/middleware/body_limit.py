@@ -1,13 +1,8 @@
-"""Plain ASGI middleware for everything except redirects."""
-
-import time
 from collections.abc import Mapping
 
-from starlette.datastructures import Headers, MutableHeaders
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-
-from atajo.core.metrics import request_duration
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
@@ -36,25 +31,3 @@ class BodyLimitMiddleware:
             raise HTTPException(413, f"The request body is larger than {max_bytes} bytes.")
 
         return await self.app(scope, receive_within_limit, send)
-
-
-class ResponseMiddleware:
-    """Times each request, and keeps responses out of caches unless they ask otherwise."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        start_time = time.perf_counter()
-
-        async def send_with_defaults(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                headers.setdefault("Cache-Control", "no-store")
-                headers.setdefault("X-Content-Type-Options", "nosniff")
-                route_name = getattr(scope.get("route"), "name", "unmatched")
-                histogram = request_duration.labels(route_name, message["status"])
-                histogram.observe(time.perf_counter() - start_time)
-            await send(message)
-
-        await self.app(scope, receive, send_with_defaults)

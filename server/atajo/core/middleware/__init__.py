@@ -1,0 +1,1 @@
+"""Plain ASGI middleware for everything except redirects."""
