@@ -1,8 +1,9 @@
 """Replaces the IP range table in one transaction."""
 
 import gzip
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from itertools import islice
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -16,7 +17,8 @@ from atajo.core.errors import InvalidInputError
 from atajo.features.geoip.parser import IpRangeRow, parse_ranges
 from atajo.models.geoip import GeoipImport
 
-PROGRESS_ROW_COUNT = 250_000
+BATCH_ROW_COUNT = 10_000
+PROGRESS_ROW_COUNT = 25 * BATCH_ROW_COUNT
 # A plain file that is cut at the end of a line shows no other sign of truncation.
 MAX_LOST_RANGE_COUNT = 1_000_000
 
@@ -78,13 +80,16 @@ def check_range_count(session: Session, range_count: int) -> None:
 
 
 def copy_ranges(
-    session: Session, rows: Iterable[IpRangeRow], report_progress: ProgressCallback
+    session: Session, rows: Iterator[IpRangeRow], report_progress: ProgressCallback
 ) -> int:
+    """Send one COPY per batch: within a COPY, libpq buffers whatever the server has not read."""
     range_count = 0
     cursor: Cursor = session.connection().connection.cursor()  # type: ignore[assignment]
-    with cursor.copy(COPY_RANGES) as copy:
-        for range_count, row in enumerate(rows, start=1):
-            copy.write_row(row)
-            if range_count % PROGRESS_ROW_COUNT == 0:
-                report_progress(range_count)
+    while batch := list(islice(rows, BATCH_ROW_COUNT)):
+        with cursor.copy(COPY_RANGES) as copy:
+            for row in batch:
+                copy.write_row(row)
+        range_count += len(batch)
+        if range_count % PROGRESS_ROW_COUNT == 0:
+            report_progress(range_count)
     return range_count

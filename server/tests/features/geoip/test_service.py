@@ -1,4 +1,5 @@
 import pytest
+from sqlmodel import Session, select
 
 from atajo.core.errors import InvalidInputError
 from atajo.features.geoip import service
