@@ -1,5 +1,82 @@
-import { Screen } from '../../components/Screen';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DomainsScreen() {
-  return <Screen title="Domains" />;
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useDomains } from '../../services/queries/domains';
+import { BusinessCard } from './BusinessCard';
+import { DomainCard } from './DomainCard';
+import { RemoveDomainSheet } from './RemoveDomainSheet';
+
+function needsAttention(domain) {
+  return domain.status !== 'verified' || !domain.isRouted;
+}
+
+function DomainsSkeleton() {
+  return (
+    <Skeleton>
+      {['60%', '45%'].map((width) => (
+        <Card key={width}>
+          <SkeletonBlock width={width} height={26} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function DomainsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { data: domains, error, refetch } = useDomains();
+  // One sheet serves all cards, because it outlives the card that it removes.
+  const [removal, setRemoval] = useState(null);
+  // Only the newest is expanded, which keeps a domain that was just added in view.
+  const expandedDomain = domains?.filter(needsAttention).at(-1);
+  const addAction = {
+    label: t('domains.add.title'),
+    onPress: () => navigation.navigate('AddDomain'),
+  };
+
+  return (
+    <Screen
+      title={t('domains.title')}
+      actions={domains?.length > 0 && <IconButton icon={Plus} {...addAction} />}
+      refreshControl={<PullToRefresh onRefresh={refetch} />}
+    >
+      {domains && <OfflineBanner message={t('errors.offline')} />}
+      {!domains && !error && <DomainsSkeleton />}
+      {!domains && error && <ErrorState error={error} onRetry={refetch} />}
+      {domains?.length === 0 && (
+        <EmptyState
+          icon={Globe}
+          title={t('domains.empty.title')}
+          message={t('domains.empty.message')}
+          action={addAction}
+        />
+      )}
+      {domains?.map((domain) => (
+        <DomainCard
+          key={domain.id}
+          domain={domain}
+          isExpandedByDefault={domain === expandedDomain}
+          onRemove={() => setRemoval({ domain, isOpen: true })}
+        />
+      ))}
+      <BusinessCard />
+      {removal && (
+        <RemoveDomainSheet
+          domain={removal.domain}
+          isOpen={removal.isOpen}
+          onClose={() => setRemoval({ ...removal, isOpen: false })}
+        />
+      )}
+    </Screen>
+  );
 }

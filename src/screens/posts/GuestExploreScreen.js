@@ -1,5 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { Screen } from '../../components/Screen';
+import { SignInPrompt } from './SignInPrompt';
+import { Timeline } from './Timeline';
 
 export function GuestExploreScreen() {
-  return <Screen title="GuestExplore" />;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.explore')} isScrollable={false} footer={<SignInPrompt />}>
+      <Timeline />
+    </Screen>
+  );
 }

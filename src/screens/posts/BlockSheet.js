@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { showToast } from '../../components/toasts';
+import { useBlockUser } from '../../services/queries/moderation';
+import { formatHandle } from './postLabels';
+
+export function BlockSheet({ username, isOpen, onClose, onBlocked }) {
+  const { t } = useTranslation();
+  const blockUser = useBlockUser();
+  const handle = formatHandle(username);
+
+  function closeSheet() {
+    blockUser.reset();
+    onClose();
+  }
+
+  function handleBlocked() {
+    showToast(t('posts.block.success', { handle }));
+    closeSheet();
+    onBlocked?.();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={t('posts.block.title', { handle })}
+      message={t('posts.block.message')}
+      confirmLabel={t('posts.block.confirm')}
+      isLoading={blockUser.isPending}
+      error={blockUser.error}
+      onConfirm={() => blockUser.mutate(username, { onSuccess: handleBlocked })}
+      onClose={closeSheet}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldError } from '../../components/FieldError';
+import { FormField } from '../../components/FormField';
+import { ListGroup } from '../../components/ListGroup';
+import { OptionRow } from '../../components/OptionRow';
+import { Text } from '../../components/Text';
+import { formatHandle } from './postLabels';
+
+const REASONS = ['phishing', 'spam', 'offensive', 'other'];
+const MAX_COMMENT_LENGTH = 1000;
+
+/** The `reason` and `comment` fields of a react-hook-form `control`. */
+export function ReportFields({ control, username }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'reason' });
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="subtitle">
+          {t('posts.report.question')}
+        </Text>
+        <Text color="textSecondary">
+          {t('posts.report.privacy', { handle: formatHandle(username) })}
+        </Text>
+      </View>
+      <ListGroup role="radiogroup" aria-label={t('posts.report.question')}>
+        {REASONS.map((reason) => (
+          <OptionRow
+            key={reason}
+            label={t(`posts.report.reasons.${reason}`)}
+            isSelected={field.value === reason}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </ListGroup>
+      <FieldError message={fieldState.error?.message} />
+      <FormField
+        control={control}
+        name="comment"
+        label={t('posts.report.comment')}
+        multiline
+        maxLength={MAX_COMMENT_LENGTH}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { showErrorToast, showToast } from '../../components/toasts';
+import { useErrorMessage } from '../../services/i18n/useErrorMessage';
+import { useUnblockUser } from '../../services/queries/moderation';
+import { formatHandle } from './postLabels';
+
+export function UnblockButton({ username, ...props }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const unblockUser = useUnblockUser();
+  const handle = formatHandle(username);
+
+  // The callbacks of `mutate` would not run, because a success unmounts this button.
+  async function requestUnblock() {
+    try {
+      await unblockUser.mutateAsync(username);
+      showToast(t('posts.unblock.success', { handle }));
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Button
+      variant="muted"
+      isCompact
+      label={t('posts.unblock.action')}
+      aria-label={t('posts.unblock.label', { handle })}
+      isLoading={unblockUser.isPending}
+      onPress={requestUnblock}
+      {...props}
+    />
+  );
+}
