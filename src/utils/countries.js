@@ -14,8 +14,9 @@ function normalizeSearchText(text) {
     .trim();
 }
 
-export function isCountryCode(code) {
-  return Object.hasOwn(COUNTRY_NAMES.en, code);
+/** Returns the first country in language tags such as `es-EC`, or undefined. */
+export function findLocaleCountry(languageTags) {
+  return languageTags.flatMap((tag) => tag.split('-')).find((subtag) => subtag in COUNTRY_NAMES.en);
 }
 
 /** Returns the name for an ISO 3166-1 alpha-2 `code`, or the code itself if it is unknown. */

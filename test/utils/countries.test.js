@@ -1,4 +1,4 @@
-import { getCountryFlag, getCountryName, listCountries } from '../../src/utils/countries';
+import { findLocaleCountry, getCountryFlag, getCountryName, listCountries } from '../../src/utils/countries';
 
 describe('getCountryName', () => {
   test.each([
@@ -17,6 +17,15 @@ describe('getCountryName', () => {
 
 test('getCountryFlag returns the flag emoji', () => {
   expect(getCountryFlag('EC')).toBe('🇪🇨');
+});
+
+test.each([
+  [['es-EC'], 'EC'],
+  [['zh-Hans-CN'], 'CN'],
+  [['es-419', 'en-US'], 'US'],
+  [['de'], undefined],
+])('findLocaleCountry(%j) returns %s', (languageTags, expectedCode) => {
+  expect(findLocaleCountry(languageTags)).toBe(expectedCode);
 });
 
 describe('listCountries', () => {
