@@ -11,6 +11,7 @@ import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { UsernameScreen } from '../screens/auth/UsernameScreen';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
+import { CountryScreen } from '../screens/business/CountryScreen';
 import { AddDomainScreen } from '../screens/domains/AddDomainScreen';
 import { DomainsScreen } from '../screens/domains/DomainsScreen';
 import { EditLinkScreen } from '../screens/links/EditLinkScreen';
@@ -57,6 +58,7 @@ export function StackNavigator() {
           <Stack.Screen name="Domains" component={DomainsScreen} />
           <Stack.Screen name="AddDomain" component={AddDomainScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="Business" component={BusinessScreen} />
+          <Stack.Screen name="Country" component={CountryScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="ImportExport" component={ImportExportScreen} />
           <Stack.Screen name="Language" component={LanguageScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />

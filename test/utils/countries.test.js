@@ -1,4 +1,9 @@
-import { findLocaleCountry, getCountryFlag, getCountryName, listCountries } from '../../src/utils/countries';
+import {
+  findLocaleCountry,
+  getCountryFlag,
+  getCountryName,
+  listCountries,
+} from '../../src/utils/countries';
 
 describe('getCountryName', () => {
   test.each([

@@ -41,7 +41,12 @@ export function CountryField({ control }) {
         onPress={() => navigation.navigate('Country', { selectedCountry: country })}
       >
         {Boolean(country) && <CountryFlag code={country} />}
-        <Text variant="heading" weight={400} color={country ? 'text' : 'textSecondary'} style={styles.text}>
+        <Text
+          variant="heading"
+          weight={400}
+          color={country ? 'text' : 'textSecondary'}
+          style={styles.text}
+        >
           {text}
         </Text>
         <Icon icon={ChevronDown} color="textSecondary" />

@@ -60,12 +60,21 @@ function PurchaseAction({ productQuery, isOnline }) {
   if (productQuery.isFetching) {
     return (
       <Skeleton>
-        <SkeletonBlock width={ACTION_WIDTH} height={sizes.touchTarget} borderRadius={radius.control} />
+        <SkeletonBlock
+          width={ACTION_WIDTH}
+          height={sizes.touchTarget}
+          borderRadius={radius.control}
+        />
       </Skeleton>
     );
   }
   return (
-    <Button isCompact variant="muted" label={t('common.retry')} onPress={() => productQuery.refetch()} />
+    <Button
+      isCompact
+      variant="muted"
+      label={t('common.retry')}
+      onPress={() => productQuery.refetch()}
+    />
   );
 }
 

@@ -110,7 +110,11 @@ function MemberPurchasesProvider({ user, children }) {
 /** Sells "Remove ads", resumes an interrupted purchase, and decides whether ads may be shown. */
 export function PurchasesProvider({ children }) {
   const { user } = useSession();
-  return user ? <MemberPurchasesProvider user={user}>{children}</MemberPurchasesProvider> : children;
+  return user ? (
+    <MemberPurchasesProvider user={user}>{children}</MemberPurchasesProvider>
+  ) : (
+    children
+  );
 }
 
 /** Returns `{status, canShowAds, buy, restore, retryVerification}`; a guest has only `canShowAds`. */
