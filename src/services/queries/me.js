@@ -6,7 +6,7 @@ import { getMe, revokeSession, updateLocale } from '../api/me';
 import { useApiClient } from '../providers/ApiProvider';
 import { useSession } from '../providers/SessionProvider';
 
-const ME_KEY = ['me'];
+export const ME_KEY = ['me'];
 
 /** Returns a function that stores the user from a reply, such as that of `PUT /me/username`. */
 export function useSetUser() {
