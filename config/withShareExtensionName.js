@@ -1,20 +1,20 @@
-const { withXcodeProject } = require('expo/config-plugins');
+const fs = require('node:fs/promises');
+const path = require('node:path');
 
-const DISPLAY_NAME_KEY = 'INFOPLIST_KEY_CFBundleDisplayName';
+const { withFinalizedMod } = require('expo/config-plugins');
 
-/** Replaces the display name that expo-sharing gives its iOS extension, "expo-sharing-extension". */
-function setShareExtensionName(buildConfigurations, name) {
-  for (const { buildSettings } of Object.values(buildConfigurations)) {
-    if (buildSettings?.[DISPLAY_NAME_KEY]?.includes('expo-sharing-extension')) {
-      buildSettings[DISPLAY_NAME_KEY] = JSON.stringify(name);
-    }
-  }
-}
+const DISPLAY_NAME_PATTERN = /(<key>CFBundleDisplayName<\/key>\s*<string>)[^<]*/;
 
-/** List it before expo-sharing: mods run in the reverse order of their plugins. */
+/** Gives the iOS share extension the app's name; expo-sharing names it after its build target. */
 module.exports = function withShareExtensionName(config) {
-  return withXcodeProject(config, (xcodeConfig) => {
-    setShareExtensionName(xcodeConfig.modResults.pbxXCBuildConfigurationSection(), config.name);
-    return xcodeConfig;
-  });
+  return withFinalizedMod(config, [
+    'ios',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      const plistPath = path.join(platformProjectRoot, 'expo-sharing-extension', 'Info.plist');
+      const plist = await fs.readFile(plistPath, 'utf8');
+      await fs.writeFile(plistPath, plist.replace(DISPLAY_NAME_PATTERN, `$1${config.name}`));
+      return modConfig;
+    },
+  ]);
 };
