@@ -6,14 +6,17 @@ const COLORS = {
 };
 
 export function createFakeAds({ isAdPrivacyOptionsRequired = false } = {}) {
-  function Banner({ style }) {
+  function Banner({ style, children }) {
     const colors = COLORS[useColorScheme()] ?? COLORS.light;
     if (!ads.hasAd) {
       return null;
     }
     return (
-      <View style={[styles.banner, { backgroundColor: colors.background }, style]}>
-        <Text style={[styles.label, { color: colors.text }]}>Advertisement</Text>
+      <View style={[styles.container, style]}>
+        <View style={[styles.banner, { backgroundColor: colors.background }]}>
+          <Text style={[styles.label, { color: colors.text }]}>Advertisement</Text>
+        </View>
+        {children}
       </View>
     );
   }
@@ -37,6 +40,13 @@ export function createFakeAds({ isAdPrivacyOptionsRequired = false } = {}) {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', borderRadius: 14, height: 52, justifyContent: 'center' },
+  container: { alignItems: 'center' },
+  banner: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    borderRadius: 14,
+    height: 52,
+    justifyContent: 'center',
+  },
   label: { fontSize: 13 },
 });

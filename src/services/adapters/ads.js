@@ -25,8 +25,8 @@ async function startAds() {
 export function createAds({ bannerUnitId }) {
   let initialization = null;
 
-  /** Has no height, and no `style`, until an ad has loaded. */
-  function Banner({ style }) {
+  /** Takes no space, and omits `style` and `children`, until an ad has loaded. */
+  function Banner({ style, children }) {
     const [width, setWidth] = useState(0);
     const [isLoaded, setIsLoaded] = useState(false);
     return (
@@ -44,6 +44,7 @@ export function createAds({ bannerUnitId }) {
             onAdLoaded={() => setIsLoaded(true)}
           />
         )}
+        {isLoaded && children}
       </View>
     );
   }

@@ -22,6 +22,12 @@ const STATUS_BY_ERROR_CODE = {
   [ErrorCode.Pending]: 'pending',
 };
 
+async function openConnection() {
+  if (!(await initConnection())) {
+    throw new Error('initConnection returned false: the store is not available on this device');
+  }
+}
+
 /** Sells one non-consumable product through the App Store or Google Play. */
 export function createBilling({ productId }) {
   // `finishTransaction` needs the store's own object, which stays inside this adapter.
@@ -30,7 +36,7 @@ export function createBilling({ productId }) {
   let isPurchasing = false;
 
   function connect() {
-    connection ??= initConnection().catch((error) => {
+    connection ??= openConnection().catch((error) => {
       connection = null;
       throw error;
     });

@@ -67,6 +67,12 @@ describe('getProduct', () => {
     expect(await billing.getProduct()).toBeNull();
   });
 
+  test('rejects when the store declines the connection', async () => {
+    Iap.initConnection.mockResolvedValue(false);
+
+    await expect(billing.getProduct()).rejects.toThrow('not available');
+  });
+
   test('connects again after a failed connection', async () => {
     Iap.fetchProducts.mockResolvedValue([]);
     Iap.initConnection.mockRejectedValueOnce(createStoreError(ErrorCode.InitConnection));
