@@ -6,7 +6,7 @@ from atajo.core.schemas import RowId
 from atajo.dependencies import SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
 from atajo.features.links.queries import get_owned_link
-from atajo.features.statistics import service
+from atajo.features.statistics import overview, service
 from atajo.features.statistics.periods import parse_time_zone
 from atajo.features.statistics.schemas import OverviewResponse, StatisticsRange, StatisticsResponse
 
@@ -36,4 +36,4 @@ def get_overview(
     range_name: RangeQuery = StatisticsRange.MONTH,
     time_zone: TimeZoneQuery = "UTC",
 ) -> OverviewResponse:
-    return service.get_overview(session, settings, user.id, range_name, parse_time_zone(time_zone))
+    return overview.get_overview(session, settings, user.id, range_name, parse_time_zone(time_zone))

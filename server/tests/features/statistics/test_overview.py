@@ -1,6 +1,6 @@
 import pytest
 
-from atajo.features.statistics.queries import MAX_TOP_LINK_COUNT
+from atajo.features.statistics.overview import MAX_TOP_LINK_COUNT
 from tests.factories import create_user
 from tests.features.statistics.support import NOW, create_aged_link, get_past_time
 
