@@ -9,6 +9,7 @@ from dateutil import parser
 from atajo.core.clock import get_current_time
 from atajo.core.errors import InvalidInputError
 
+ISO_TIME_PATTERN = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d:[\d.]+(Z|[+-][\d:]+)?")
 NUMERIC_DATE_PATTERN = re.compile(r"(?<![\d:./-])(\d{1,2})([./-])(\d{1,2})\2\d{2,4}")
 # dateutil misreads a zone name beside an offset: "GMT-0500 (Ecuador Time)" and "+0000 UTC".
 ZONE_NAME_PATTERN = re.compile(r"(GMT|UTC)(?=[+-])|(?<=[+-]\d{4}) .*")
@@ -43,11 +44,7 @@ def parse_creation_date(text: str, is_day_first: bool | None) -> datetime:
             "ambiguous_date", f"The day and month of {text!r} are ambiguous; use YYYY-MM-DD."
         )
     try:
-        value: datetime = parser.parse(
-            ZONE_NAME_PATTERN.sub("", text[:MAX_DATE_LENGTH]),
-            default=DEFAULT_TIME,
-            dayfirst=bool(numbers and is_day_first),
-        )
+        value = parse_time(text[:MAX_DATE_LENGTH], bool(numbers and is_day_first))
         if value.year >= MIN_YEAR and value <= get_current_time() + MAX_CLOCK_SKEW:
             return value
     except (ValueError, ArithmeticError):
@@ -55,3 +52,14 @@ def parse_creation_date(text: str, is_day_first: bool | None) -> datetime:
     raise InvalidInputError(
         "invalid_date", f"{text[:MAX_DATE_LENGTH]!r} is not a past date; use YYYY-MM-DD."
     )
+
+
+def parse_time(text: str, is_day_first: bool) -> datetime:
+    # The shorteners export this form, which the standard library reads much faster.
+    if ISO_TIME_PATTERN.fullmatch(text):
+        value = datetime.fromisoformat(text)
+        return value if value.tzinfo else value.replace(tzinfo=UTC)
+    value = parser.parse(
+        ZONE_NAME_PATTERN.sub("", text), default=DEFAULT_TIME, dayfirst=is_day_first
+    )
+    return value

@@ -3,19 +3,24 @@
 import csv
 import io
 from collections.abc import Iterable
-from datetime import timedelta
+from datetime import datetime, timedelta
+from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import Session, col, select
+from sqlmodel.sql.expression import Select
 
 from atajo.core.clock import get_current_time
-from atajo.core.pagination import PageRequest
+from atajo.core.pagination import Keyset, PageRequest, select_page
 from atajo.core.settings import Settings
-from atajo.features.links.queries import list_links
-from atajo.features.links.schemas import LinkResponse
+from atajo.features.links.availability import UNAVAILABLE_REASON
+from atajo.features.links.queries import match_owned_links
+from atajo.features.links.schemas import LinkStatus
+from atajo.features.links.short_urls import build_short_url
 from atajo.features.transfer.csv_cells import escape_cell
 from atajo.models.click import DailyClicks
-from atajo.models.link import Link
+from atajo.models.link import Link, LinkCounter
 
 BYTE_ORDER_MARK = "\ufeff"
 EXPORT_PAGE_SIZE = 1000
@@ -29,6 +34,20 @@ LINK_HEADER = [
     "Status",
 ]
 DAILY_CLICKS_HEADER = ["Date (UTC)", "Clicks"]
+
+# Plain columns load several times faster than `Link` objects.
+SELECT_EXPORT_ROWS: Select[tuple[Any, ...]] = Select(
+    col(Link.id),
+    col(Link.created_at),
+    col(Link.domain),
+    col(Link.slug),
+    col(Link.long_url),
+    col(Link.title),
+    col(Link.tags),
+    col(LinkCounter.click_count),
+    UNAVAILABLE_REASON,
+).join(LinkCounter)
+KEYSET = Keyset([Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id"))
 
 
 def format_rows(rows: Iterable[Iterable[object]]) -> str:
@@ -45,19 +64,23 @@ def export_link_page(
     session: Session, settings: Settings, owner_id: UUID, cursor: str | None
 ) -> tuple[str, str | None]:
     """Return the CSV text of one page of links and the cursor of the next page."""
-    page = list_links(session, settings, owner_id, PageRequest(cursor, EXPORT_PAGE_SIZE))
-    return format_rows(map(build_link_row, page.items)), page.next_cursor
+    statement = SELECT_EXPORT_ROWS.where(match_owned_links(owner_id))
+    rows, next_cursor = select_page(
+        session, statement, KEYSET, PageRequest(cursor, EXPORT_PAGE_SIZE)
+    )
+    return format_rows(build_link_cells(settings, row) for row in rows), next_cursor
 
 
-def build_link_row(link: LinkResponse) -> list[object]:
+def build_link_cells(settings: Settings, row: tuple[Any, ...]) -> list[object]:
+    _, created_at, domain, slug, long_url, title, tags, click_count, unavailable_reason = row
     return [
-        link.short_url,
-        link.long_url,
-        link.title or "",
-        ", ".join(link.tags),
-        link.clicks,
-        f"{link.created_at:%Y-%m-%d %H:%M:%S}",
-        link.unavailable_reason or link.status,
+        build_short_url(settings, domain, slug),
+        long_url,
+        title or "",
+        ", ".join(tags),
+        click_count,
+        f"{created_at:%Y-%m-%d %H:%M:%S}",
+        unavailable_reason or LinkStatus.ACTIVE,
     ]
 
 
