@@ -1,5 +1,35 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function EditLinkScreen() {
-  return <Screen title="EditLink" />;
+import { Card } from '../../components/Card';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { radius, sizes } from '../../components/theme/tokens';
+import { useLink } from '../../services/queries/links';
+import { EditLinkForm } from './EditLinkForm';
+
+function FormSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock height={sizes.control} borderRadius={radius.control} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function EditLinkScreen({ route }) {
+  const { t } = useTranslation();
+  const { data: link, error, refetch } = useLink(route.params.linkId);
+  if (link) {
+    return <EditLinkForm link={link} />;
+  }
+  return (
+    <Screen title={t('links.edit.title')} variant="modal">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}
+    </Screen>
+  );
 }

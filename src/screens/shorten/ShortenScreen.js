@@ -1,5 +1,43 @@
-import { Screen } from '../../components/Screen';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
 
-export function ShortenScreen() {
-  return <Screen title="Shorten" variant="tab" />;
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { RecentLinks } from './RecentLinks';
+import { ShortenForm } from './ShortenForm';
+import { ShortenResult } from './ShortenResult';
+import { useClipboardShortening } from './useClipboardShortening';
+import { useScannedUrl } from './useScannedUrl';
+import { useShareIntake } from './useShareIntake';
+import { useShortener } from './useShortener';
+
+export function ShortenScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const shortener = useShortener();
+  const { notice, result } = shortener;
+
+  const { checkForShare } = useShareIntake(shortener);
+  const { isShorteningScan } = useScannedUrl(shortener, route.params?.scannedUrl);
+  useClipboardShortening(shortener, () => checkForShare() || isShorteningScan);
+
+  return (
+    <Screen
+      title={t('common.tabs.shorten')}
+      variant="tab"
+      actions={
+        <IconButton
+          icon={ScanLine}
+          label={t('links.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      }
+    >
+      <OfflineBanner />
+      {notice && <Banner message={notice} />}
+      <ShortenForm shortener={shortener} isLoading={shortener.isCreating || isShorteningScan} />
+      {result ? <ShortenResult {...result} /> : <RecentLinks />}
+    </Screen>
+  );
 }

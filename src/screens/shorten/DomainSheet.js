@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { OptionRow } from '../../components/OptionRow';
+import { Sheet } from '../../components/Sheet';
+import { useSession } from '../../services/providers/SessionProvider';
+
+export function DomainSheet({ domain, domains, selectDomainId, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const options = [{ id: null, displayHostname: user.defaultDomain }, ...domains];
+
+  function selectOption(id) {
+    selectDomainId(id);
+    onClose();
+  }
+
+  function openDomains() {
+    onClose();
+    navigation.navigate('Domains');
+  }
+
+  return (
+    <Sheet title={t('links.domain.title')} isOpen={isOpen} onClose={onClose}>
+      <ListGroup role="radiogroup" aria-label={t('links.domain.title')}>
+        {options.map(({ id, displayHostname }) => (
+          <OptionRow
+            key={displayHostname}
+            label={displayHostname}
+            isSelected={id === (domain?.id ?? null)}
+            onPress={() => selectOption(id)}
+          />
+        ))}
+      </ListGroup>
+      <Button
+        variant="secondary"
+        icon={Globe}
+        label={domains.length > 0 ? t('links.domain.manage') : t('links.domain.useOwn')}
+        onPress={openDomains}
+      />
+    </Sheet>
+  );
+}

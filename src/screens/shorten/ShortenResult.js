@@ -1,0 +1,53 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AdBanner } from '../../components/AdBanner';
+import { DestinationUrl } from '../../components/DestinationUrl';
+import { HeroPanel } from '../../components/HeroPanel';
+import { Icon } from '../../components/Icon';
+import { LinkActions } from '../../components/LinkActions';
+import { ShortUrl } from '../../components/ShortUrl';
+import { Text } from '../../components/Text';
+import { sizes, spacing } from '../../components/theme/tokens';
+import { useLink } from '../../services/queries/links';
+import { RecentLinks } from './RecentLinks';
+
+/** The new link, which follows later edits and gives way to the recent links once deleted. */
+export function ShortenResult({ link: createdLink, isCopied }) {
+  const { t } = useTranslation();
+  const { data: link = createdLink, error } = useLink(createdLink.id);
+  const status = isCopied ? t('common.copied') : t('links.ready');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${status}. ${createdLink.shortUrl}`);
+  }, [status, createdLink]);
+
+  if (error?.code === 'link_not_found') {
+    return <RecentLinks />;
+  }
+  return (
+    <>
+      <HeroPanel>
+        <View style={styles.summary}>
+          <View style={styles.status}>
+            <Icon icon={CircleCheck} color="primary" size={sizes.smallIcon} />
+            <Text variant="caption" weight={600} color="primary">
+              {status}
+            </Text>
+          </View>
+          <ShortUrl shortUrl={link.shortUrl} variant="subtitle" />
+          <DestinationUrl longUrl={link.longUrl} />
+        </View>
+        <LinkActions link={link} />
+      </HeroPanel>
+      <AdBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { FormField } from '../../components/FormField';
+import { Icon } from '../../components/Icon';
+import { VERBATIM_INPUT_PROPS } from '../../components/linkForm/inputProps';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../components/theme/ThemeProvider';
+import { sizes, spacing } from '../../components/theme/tokens';
+import { Touchable } from '../../components/Touchable';
+import { useSession } from '../../services/providers/SessionProvider';
+import { DomainSheet } from './DomainSheet';
+
+/** The domain picker and the custom name, which read left to right like the short URL. */
+export function SlugField({ domainChoice, ...props }) {
+  const { t } = useTranslation();
+  const { isRtl } = useTheme();
+  const { user } = useSession();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { domain } = domainChoice;
+  const hostname = domain?.displayHostname ?? user.defaultDomain;
+
+  const domainButton = (
+    <Touchable
+      aria-label={t('links.domain.current', { hostname })}
+      onPress={() => setIsSheetOpen(true)}
+      style={[styles.domainButton, isRtl && styles.rtlDomainButton]}
+    >
+      <Text isLtr weight={500} numberOfLines={1} style={styles.hostname}>
+        {hostname}
+      </Text>
+      <Icon icon={ChevronDown} size={16} />
+      <Text isLtr color="textSecondary" style={styles.separator}>
+        /
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <>
+      <FormField
+        {...VERBATIM_INPUT_PROPS}
+        name="slug"
+        label={t('links.slug')}
+        isLabelHidden
+        placeholder={t('links.slugPlaceholder')}
+        keyboardType="ascii-capable"
+        isLtr
+        leading={!isRtl && domainButton}
+        trailing={isRtl && domainButton}
+        {...props}
+      />
+      {domain && !domain.isRouted && <Banner message={t('domains.routing.warning')} />}
+      <DomainSheet {...domainChoice} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  domainButton: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '55%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  rtlDomainButton: { flexDirection: 'row-reverse', marginEnd: spacing.sm },
+  hostname: { flexShrink: 1 },
+  separator: { paddingHorizontal: spacing.xs },
+});

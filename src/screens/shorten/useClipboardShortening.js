@@ -1,0 +1,77 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast } from '../../components/toasts';
+import { useErrorMessage } from '../../services/i18n/useErrorMessage';
+import { useServices } from '../../services/providers/ServicesProvider';
+import { useDeleteLink, useLookUpUrl } from '../../services/queries/links';
+import { useHasShortLinkHost } from '../../services/queries/useHasShortLinkHost';
+import { looksPrivate } from '../../utils/privateUrls';
+import { useClipboardUrl } from './useClipboardUrl';
+
+/** Shortens a copied URL, unless the form has a draft or `hasOtherSource()` is true. */
+export function useClipboardShortening(shortener, hasOtherSource) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const hasShortLinkHost = useHasShortLinkHost();
+  const lookup = useLookUpUrl();
+  const deletion = useDeleteLink();
+
+  function isScreenIdle() {
+    return !hasOtherSource() && !shortener.hasDraft();
+  }
+
+  async function undoShortening(url, { link, isCopied }) {
+    try {
+      await deletion.mutateAsync(link.id);
+      shortener.clearResult();
+      if (isCopied) {
+        await clipboard.writeText(url);
+      }
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  /** The URL stays on the phone until the member taps Shorten. */
+  function offerPrivateUrl(url) {
+    // A short link such as /invite only looks private.
+    if (!hasShortLinkHost(url) && isScreenIdle()) {
+      shortener.fillUrl(url);
+      shortener.showNotice(t('links.clipboard.looksPrivate'));
+    }
+  }
+
+  async function shortenNewUrl(url) {
+    const { isShortUrl, hasBeenShortened } = await lookup.mutateAsync(url);
+    // The member may have started typing, or shared a page, during the lookup.
+    if (isShortUrl || hasBeenShortened || !isScreenIdle()) {
+      return;
+    }
+    const result = await shortener.shortenUrl(url);
+    showToast(t('links.clipboard.shortened'), {
+      icon: ClipboardCheck,
+      action: { label: t('links.clipboard.undo'), onPress: () => undoShortening(url, result) },
+    });
+  }
+
+  async function handleUrl(url) {
+    if (looksPrivate(url)) {
+      offerPrivateUrl(url);
+      return true;
+    }
+    try {
+      await shortenNewUrl(url);
+      return true;
+    } catch (error) {
+      if (error.code === 'daily_limit_reached') {
+        shortener.showNotice(getErrorMessage(error));
+      }
+      // Only a refusal of the URL itself is final.
+      return error.status === 422;
+    }
+  }
+
+  useClipboardUrl({ canRead: isScreenIdle, handleUrl });
+}

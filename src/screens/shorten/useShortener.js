@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useLinkForm } from '../../components/linkForm/useLinkForm';
+import { EMPTY_LINK_VALUES, getChangedFields, toLinkFields } from '../../utils/linkForm';
+import { useDomainChoice } from './useDomainChoice';
+import { useLinkCreation } from './useLinkCreation';
+
+/** The state of the Shorten screen, and what its form and its three URL sources can do with it. */
+export function useShortener() {
+  const { form, showError } = useLinkForm(EMPTY_LINK_VALUES);
+  const { createLink, isCreating, result, clearResult } = useLinkCreation();
+  const domainChoice = useDomainChoice();
+  const [notice, setNotice] = useState(null);
+  const [resetCount, setResetCount] = useState(0);
+
+  // A notice is about the text that arrived, so it ends when the URL field changes.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'longUrl',
+        formState: { values: true },
+        callback: () => setNotice(null),
+      }),
+    [form],
+  );
+
+  function createFromValues(values) {
+    return createLink({ ...toLinkFields(values), domain: domainChoice.domain?.hostname ?? null });
+  }
+
+  async function submitValues(values) {
+    Keyboard.dismiss();
+    try {
+      await createFromValues(values);
+      form.reset();
+      setResetCount((count) => count + 1);
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  /** Creates a private link with a generated slug, whatever the form holds. */
+  function shortenUrl(longUrl) {
+    setNotice(null);
+    return createFromValues({ ...EMPTY_LINK_VALUES, longUrl });
+  }
+
+  function fillUrl(url) {
+    clearResult();
+    form.clearErrors();
+    form.setValue('longUrl', url, { shouldDirty: true });
+  }
+
+  function hasDraft() {
+    return Object.keys(getChangedFields(EMPTY_LINK_VALUES, form.getValues())).length > 0;
+  }
+
+  return {
+    form,
+    domainChoice,
+    notice,
+    result,
+    resetCount,
+    isCreating,
+    submitForm: form.handleSubmit(submitValues),
+    shortenUrl,
+    fillUrl,
+    hasDraft,
+    showError,
+    showNotice: setNotice,
+    clearResult,
+  };
+}
