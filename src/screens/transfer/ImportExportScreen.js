@@ -1,5 +1,24 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
+import { ExportCard } from './ExportCard';
+import { ImportPanel } from './ImportPanel';
+import { ImportReview } from './ImportReview';
 
 export function ImportExportScreen() {
-  return <Screen title="ImportExport" />;
+  const { t } = useTranslation();
+  const [review, setReview] = useState(null);
+
+  if (review) {
+    return <ImportReview {...review} onClose={() => setReview(null)} />;
+  }
+  return (
+    <Screen title={t('transfer.title')}>
+      <OfflineBanner message={t('errors.offline')} />
+      <ImportPanel onPreview={(file, firstPreview) => setReview({ file, firstPreview })} />
+      <ExportCard />
+    </Screen>
+  );
 }
