@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ChangeEmailScreen } from '../screens/account/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { ChangeUsernameScreen } from '../screens/account/ChangeUsernameScreen';
 import { ConfirmEmailScreen } from '../screens/account/ConfirmEmailScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
@@ -42,7 +43,6 @@ export function StackNavigator() {
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="GuestExplore" component={GuestExploreScreen} />
-          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Group>
       )}
       {user && !user.username && <Stack.Screen name="Username" component={UsernameScreen} />}
@@ -62,6 +62,7 @@ export function StackNavigator() {
           <Stack.Screen name="ImportExport" component={ImportExportScreen} />
           <Stack.Screen name="Language" component={LanguageScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="ChangeUsername" component={ChangeUsernameScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
           <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
@@ -70,6 +71,7 @@ export function StackNavigator() {
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Post" component={PostScreen} />
       <Stack.Screen name="Qr" component={QrScreen} options={MODAL_OPTIONS} />
