@@ -5,7 +5,9 @@ import { useLegalPages } from '../../components/account/useLegalPages';
 import { Text } from '../../components/Text';
 
 function LegalLink(props) {
-  return <Text role="link" variant="caption" color="textSecondary" style={styles.link} {...props} />;
+  return (
+    <Text role="link" variant="caption" color="textSecondary" style={styles.link} {...props} />
+  );
 }
 
 export function LegalNotice() {

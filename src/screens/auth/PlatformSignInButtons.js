@@ -19,7 +19,9 @@ export function PlatformSignInButtons() {
       {error && (
         <Banner
           tone="danger"
-          message={error instanceof ApiError ? getErrorMessage(error) : t('errors.invalid_id_token')}
+          message={
+            error instanceof ApiError ? getErrorMessage(error) : t('errors.invalid_id_token')
+          }
         />
       )}
       {providers.map((provider) => (
