@@ -12,6 +12,7 @@ from atajo.features.clicks.storage import store_clicks
 from atajo.features.geoip.jobs import update_outdated_ranges
 from atajo.features.previews.service import Preview, apply_preview
 from atajo.features.previews.thumbnails import create_thumbnail
+from atajo.models.business import BusinessRequest, BusinessRequestStatus
 from atajo.models.domain import Domain
 from atajo.models.link import Link, LinkCounter
 from atajo.models.user import User
@@ -35,6 +36,7 @@ def seed_empty_database(context: AppContext) -> None:
                 clicks += generate_clicks(link.id, link.created_at, sample.click_count)
             if username == TEST_USERNAME:
                 add_domains(session, user)
+                add_business_request(session, user)
         session.commit()
     store_clicks(context.engine, clicks)
 
@@ -84,3 +86,18 @@ def add_domains(session: Session, owner: User) -> None:
                 next_attempt_at=get_current_time() + timedelta(days=3650),
             )
         )
+
+
+def add_business_request(session: Session, user: User) -> None:
+    session.add(
+        BusinessRequest(
+            user_id=user.id,
+            country="EC",
+            message="We are opening a second café and need an invoice for the yearly plan.",
+            tax_id="1710034065001",
+            legal_name="Café Andino",
+            address="Calle La Ronda 215, Quito",
+            status=BusinessRequestStatus.CONTACTED,
+            created_at=get_current_time() - timedelta(days=3),
+        )
+    )
