@@ -2,6 +2,7 @@
 
 import ipaddress
 import re
+from functools import lru_cache
 from urllib.parse import unquote
 
 import idna
@@ -12,6 +13,7 @@ LABEL_PATTERN = re.compile(r"[a-z0-9_]([a-z0-9_-]{0,61}[a-z0-9_-])?")
 NUMERIC_LABEL_PATTERN = re.compile(r"\d+|0x[0-9a-f]*")
 
 
+@lru_cache(maxsize=1024)
 def normalize_hostname(text: str) -> str | None:
     """Return the canonical form of a dotted name or an IP address, or None if it is neither."""
     try:

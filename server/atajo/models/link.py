@@ -48,6 +48,9 @@ class Link(SQLModel, table=True):
             postgresql_where=text("tags <> '{}'"),
         ),
         Index(
+            "links_tags_idx", "tags", postgresql_using="gin", postgresql_where=text("tags <> '{}'")
+        ),
+        Index(
             "links_published_idx",
             "published_at",
             "id",

@@ -1,4 +1,5 @@
-from sqlmodel import Session, select
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, select
 
 from atajo.core.clock import get_current_time
 from atajo.core.errors import ConflictError, InvalidInputError, UnavailableError
@@ -13,6 +14,10 @@ from atajo.features.links.schemas import LinkCreate
 from atajo.features.links.slugs import validate_slug
 from atajo.models.link import DEFAULT_DOMAIN, Link
 from atajo.models.user import User
+
+SELECT_ID_BY_IDEMPOTENCY_KEY = select(Link.id).where(
+    col(Link.owner_id) == bindparam("owner_id"), col(Link.idempotency_key) == bindparam("key")
+)
 
 
 def create_link(
@@ -48,9 +53,8 @@ def create_slug_taken_error() -> ConflictError:
 
 
 def find_link_id(session: Session, owner: User, idempotency_key: str) -> int | None:
-    return session.exec(
-        select(Link.id).where(Link.owner_id == owner.id, Link.idempotency_key == idempotency_key)
-    ).first()
+    parameters = {"owner_id": owner.id, "key": idempotency_key}
+    return session.exec(SELECT_ID_BY_IDEMPOTENCY_KEY, params=parameters).first()
 
 
 def build_new_link(

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import ARRAY, Text, any_, literal
+from sqlalchemy import ARRAY, Text, any_, bindparam, func
 from sqlmodel import Session, col, select
 
 from atajo.core.errors import InvalidInputError
@@ -12,6 +12,23 @@ from atajo.core.urls import WebAddress, parse_web_address
 from atajo.models.domain import Domain
 from atajo.models.moderation import BlockedHost
 from atajo.models.service_host import ServiceHost
+
+HOSTNAMES = any_(bindparam("hostnames", type_=ARRAY(Text)))
+SELECT_POLICY = select(
+    func.array(select(ServiceHost.hostname).scalar_subquery()),
+    func.array(
+        select(Domain.hostname)
+        .where(
+            col(Domain.hostname) == HOSTNAMES,
+            col(Domain.verified_at).is_not(None),
+            col(Domain.is_routed),
+        )
+        .scalar_subquery()
+    ),
+    func.array(
+        select(BlockedHost.hostname).where(col(BlockedHost.hostname) == HOSTNAMES).scalar_subquery()
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -29,19 +46,11 @@ class DestinationPolicy:
 
 
 def load_destination_policy(session: Session, hostnames: Iterable[str]) -> DestinationPolicy:
-    """Load the part of the policy that concerns `hostnames`, in a fixed number of queries."""
-    suffixes = any_(literal(collect_host_suffixes(hostnames), ARRAY(Text)))
-    service_hosts = session.exec(select(ServiceHost.hostname)).all()
-    routed_hosts = session.exec(
-        select(Domain.hostname).where(
-            col(Domain.hostname) == suffixes,
-            col(Domain.verified_at).is_not(None),
-            col(Domain.is_routed),
-        )
-    )
-    blocked_hosts = session.exec(
-        select(BlockedHost.hostname).where(col(BlockedHost.hostname) == suffixes)
-    )
+    """Load the part of the policy that concerns `hostnames`, in one query."""
+    parameters = {"hostnames": collect_host_suffixes(hostnames)}
+    service_hosts, routed_hosts, blocked_hosts = session.exec(
+        SELECT_POLICY, params=parameters
+    ).one()
     www_hosts = [f"www.{hostname}" for hostname in service_hosts]
     return DestinationPolicy(
         frozenset([*service_hosts, *www_hosts, *routed_hosts]), frozenset(blocked_hosts)

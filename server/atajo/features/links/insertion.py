@@ -4,21 +4,41 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col
+from pydantic_core import to_json
+from sqlalchemy import text
+from sqlmodel import Session
 
 from atajo.core.clock import get_current_time
 from atajo.features.links.slugs import generate_slug
-from atajo.models.link import DEFAULT_DOMAIN, Link, LinkCounter
-from atajo.models.preview import PreviewRequest
+from atajo.models.link import DEFAULT_DOMAIN
 
 MAX_SLUG_RETRY_COUNT = 5
 
-INSERT_LINKS = (
-    insert(Link)
-    .on_conflict_do_nothing(index_elements=["domain", "slug"])
-    .returning(col(Link.domain), col(Link.slug), col(Link.id))
-)
+# The rows travel as one JSON parameter: binding each value would take longer than inserting it.
+INSERT_LINKS = text("""
+    WITH new_links AS (
+        INSERT INTO links (
+            owner_id, domain, slug, is_custom_slug, long_url, fallback_url, destination_hosts,
+            title, is_custom_title, tags, expires_at, published_at, idempotency_key,
+            created_at, updated_at
+        )
+        SELECT
+            owner_id, domain, slug, is_custom_slug, long_url, fallback_url, destination_hosts,
+            title, title IS NOT NULL, tags, expires_at, published_at, idempotency_key,
+            created_at, created_at
+        FROM json_populate_recordset(NULL::links, CAST(:rows AS json))
+        ON CONFLICT (domain, slug) DO NOTHING
+        RETURNING id, owner_id, domain, slug
+    ), new_counters AS (
+        INSERT INTO link_counters (link_id, owner_id, click_count)
+        SELECT id, owner_id, 0 FROM new_links
+    ), new_preview_requests AS (
+        INSERT INTO preview_requests (link_id, attempt_count, next_attempt_at)
+        SELECT id, 0, :now + :preview_interval * (row_number() OVER (ORDER BY id) - 1)
+        FROM new_links
+    )
+    SELECT domain, slug, id FROM new_links
+""")
 
 
 @dataclass(kw_only=True)
@@ -45,36 +65,23 @@ def insert_links(
     session: Session, links: list[NewLink], preview_interval: timedelta = timedelta()
 ) -> None:
     """Insert `links`. One whose slug is taken keeps `id` None; a generated slug is retried."""
-    insert_batch(session, [link for link in links if link.is_custom_slug])
+    insert_batch(session, [link for link in links if link.is_custom_slug], preview_interval)
     for _ in range(1 + MAX_SLUG_RETRY_COUNT):
         pending_links = [link for link in links if link.id is None and not link.is_custom_slug]
         for link in pending_links:
             link.slug = generate_slug()
-        insert_batch(session, pending_links)
-
-    inserted_links = [link for link in links if link.id is not None]
-    if inserted_links:
-        now = get_current_time()
-        counters = [{"link_id": link.id, "owner_id": link.owner_id} for link in inserted_links]
-        previews = [
-            {"link_id": link.id, "next_attempt_at": now + index * preview_interval}
-            for index, link in enumerate(inserted_links)
-        ]
-        session.connection().execute(insert(LinkCounter), counters)
-        session.connection().execute(insert(PreviewRequest), previews)
+        insert_batch(session, pending_links, preview_interval)
 
 
-def insert_batch(session: Session, links: list[NewLink]) -> None:
+def insert_batch(session: Session, links: list[NewLink], preview_interval: timedelta) -> None:
     if not links:
         return
-    rows = [build_link_row(link) for link in links]
-    inserted_rows = session.connection().execute(INSERT_LINKS, rows)
+    parameters = {
+        "rows": to_json(links).decode(),
+        "now": get_current_time(),
+        "preview_interval": preview_interval,
+    }
+    inserted_rows = session.connection().execute(INSERT_LINKS, parameters)
     link_ids = {(domain, slug): link_id for domain, slug, link_id in inserted_rows}
     for link in links:
         link.id = link_ids.pop((link.domain, link.slug), None)
-
-
-def build_link_row(link: NewLink) -> dict[str, object]:
-    row = {**vars(link), "is_custom_title": link.title is not None, "updated_at": link.created_at}
-    del row["id"]
-    return row

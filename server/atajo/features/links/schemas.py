@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from atajo.core.hostnames import MAX_HOSTNAME_LENGTH
 from atajo.core.schemas import ApiModel, RequestModel, Timestamp
 from atajo.features.links.availability import UnavailableReason
 from atajo.features.links.labels import MAX_TITLE_LENGTH
@@ -25,7 +26,7 @@ class LinkSort(StrEnum):
 class LinkCreate(RequestModel):
     long_url: str
     slug: str | None = None
-    domain: str | None = None
+    domain: Annotated[str, Field(max_length=MAX_HOSTNAME_LENGTH)] | None = None
     is_public: bool = False
     title: Title | None = None
     tags: list[str] = Field(default_factory=list)

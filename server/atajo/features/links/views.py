@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, and_, col, select
 
 from atajo.core.settings import Settings
@@ -26,12 +27,13 @@ IS_PREVIEW_PENDING = (
 SELECT_LINK_VIEWS = select(
     Link, col(LinkCounter.click_count), UNAVAILABLE_REASON, IS_PREVIEW_PENDING
 ).join(LinkCounter)
+SELECT_LINK_VIEW = SELECT_LINK_VIEWS.where(col(Link.id) == bindparam("link_id"))
 
 LinkView = tuple[Link, int, str | None, bool | None]
 
 
 def get_link_response(session: Session, settings: Settings, link_id: int) -> LinkResponse:
-    view = session.exec(SELECT_LINK_VIEWS.where(Link.id == link_id)).one()
+    view = session.exec(SELECT_LINK_VIEW, params={"link_id": link_id}).one()
     return build_link_response(settings, view)
 
 

@@ -91,6 +91,14 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_index(
+        "links_tags_idx",
+        "links",
+        ["tags"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("tags <> '{}'"),
+    )
     op.create_table(
         "link_counters",
         sa.Column("link_id", sa.BigInteger(), nullable=False),
