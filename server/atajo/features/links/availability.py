@@ -1,7 +1,7 @@
 """The one definition of whether a link redirects, as SQL that any query on `links` can use."""
 
-from datetime import datetime
 from enum import StrEnum
+from typing import TypeVar
 
 from sqlalchemy import ColumnElement, DateTime, any_, bindparam, case, exists, literal_column
 from sqlmodel import col, select
@@ -11,6 +11,8 @@ from atajo.models.domain import Domain
 from atajo.models.link import Link
 from atajo.models.moderation import BlockedHost
 from atajo.models.user import User
+
+ValueT = TypeVar("ValueT")
 
 # Evaluated each time a statement runs, so that statements can be built once.
 CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
@@ -27,7 +29,7 @@ class UnavailableReason(StrEnum):
     EXPIRED = "expired"
 
 
-def select_owner_column(column: datetime | None) -> ColumnElement[datetime | None]:
+def select_owner_column(column: ValueT) -> ColumnElement[ValueT]:
     statement = select(col(column)).where(User.id == Link.owner_id)
     return statement.correlate(Link).scalar_subquery()
 
