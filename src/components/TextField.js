@@ -15,6 +15,7 @@ import { getTextStyle } from './theme/typography';
  * @param {string} props.label The accessible name. Shown above the field, or as the placeholder
  *   if `isLabelHidden`.
  * @param {boolean} [props.isLtr] For URLs, addresses and codes: Latin font, left to right.
+ * @param {boolean} [props.isLeftAligned] For a field inside `LeftToRight`.
  */
 export function TextField({
   label,
@@ -25,6 +26,7 @@ export function TextField({
   hint,
   error,
   isLtr = false,
+  isLeftAligned = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -76,7 +78,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multiline,
             // Unlike Text, TextInput does not swap 'left' and 'right'.
-            { fontFamily, fontSize, textAlign: isRtl ? 'right' : 'left' },
+            { fontFamily, fontSize, textAlign: isRtl && !isLeftAligned ? 'right' : 'left' },
             hasLtrValue && { writingDirection: 'ltr' },
           ]}
           {...inputProps}

@@ -23,7 +23,8 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Shorten"
         component={ShortenScreen}
-        options={{ title: t('common.tabs.shorten'), icon: Scissors }}
+        // Not lazy: it receives shared links even if a deep link opened another tab.
+        options={{ title: t('common.tabs.shorten'), icon: Scissors, lazy: false }}
       />
       <Tabs.Screen
         name="MyLinks"

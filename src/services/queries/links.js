@@ -120,7 +120,7 @@ export function useDeleteLink() {
   });
 }
 
-/** `mutate` takes a URL, and `data` is `{isShortUrl, link}`. */
+/** `mutate` takes a URL, and `data` is `{isShortUrl, hasBeenShortened, link}`. */
 export function useLookUpUrl() {
   const apiClient = useApiClient();
   return useMutation({ mutationFn: (url) => lookUpUrl(apiClient, url) });

@@ -1,0 +1,80 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { authenticateMember, test as baseTest, expect } from '../../e2e/support/fixtures';
+import { createTranslator } from './translations';
+
+export { expect };
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+const DEMO_CREDENTIALS = { email: 'hello@cafeandino.example', password: 'atajo-demo' };
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+// A phone scrolls by touch, and its app has no document title.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'document-title'];
+
+// Messages from the browser and from libraries, which our code cannot prevent.
+const IGNORED_MESSAGE_PATTERNS = [
+  /^Failed to load resource/,
+  /^props\.pointerEvents is deprecated/,
+  /^"shadow\*" style props are deprecated/,
+  /Reduced motion setting is enabled/,
+];
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules(BROWSER_ONLY_RULES)
+    // React Navigation marks covered screens as hidden, and a phone keeps focus out of them.
+    .exclude('[aria-hidden="true"]')
+    .analyze();
+  return violations
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
+/** Waits until fonts and images have loaded and two consecutive frames are the same. */
+async function waitUntilStable(page) {
+  await page.waitForFunction(
+    () => document.fonts.status === 'loaded' && [...document.images].every((item) => item.complete),
+  );
+  let previousFrame = Buffer.alloc(0);
+  await expect
+    .poll(async () => {
+      const frame = await page.screenshot({ animations: 'disabled', scale: 'css' });
+      const isStable = frame.equals(previousFrame);
+      previousFrame = frame;
+      return isStable;
+    })
+    .toBe(true);
+}
+
+export const test = baseTest.extend({
+  /** The seeded account. Tests share it, so a test that changes data uses `member`. */
+  demoMember: [
+    async ({ playwright }, provide) =>
+      provide(await authenticateMember(playwright, '/api/auth/login', DEMO_CREDENTIALS)),
+    { scope: 'worker' },
+  ],
+
+  /** Translates in the language of the running variant. */
+  t: async ({ locale }, provide) => provide(await createTranslator(locale.split('-')[0])),
+
+  /** `capture(name, {fullPage})` saves screenshots/<variant>/<name>.png and checks it with axe. */
+  capture: async ({ page }, provide, testInfo) => {
+    const warnings = [];
+    page.on('console', (message) => {
+      const isIgnored = IGNORED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()));
+      if (['warning', 'error'].includes(message.type()) && !isIgnored) {
+        warnings.push(message.text().slice(0, 500));
+      }
+    });
+
+    await provide(async (name, options) => {
+      await waitUntilStable(page);
+      const filePath = path.join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}.png`);
+      await page.screenshot({ path: filePath, animations: 'disabled', ...options });
+      expect.soft(await findSeriousViolations(page), `axe findings in ${name}`).toEqual([]);
+    });
+    expect(warnings, 'console warnings').toEqual([]);
+  },
+});

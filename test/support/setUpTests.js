@@ -1,0 +1,47 @@
+import { format } from 'node:util';
+
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+// Rendering the whole app is slow on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+// Replies arrive between a test's steps, so their renders are wrapped here.
+notifyManager.setNotifyFunction((notify) => {
+  act(notify);
+});
+
+// The cache's garbage collection timers would keep Jest running for five minutes.
+function releaseTimer(timer) {
+  timer.unref?.();
+  return timer;
+}
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => releaseTimer(setTimeout(callback, delay)),
+  setInterval: (callback, delay) => releaseTimer(setInterval(callback, delay)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// Storage, animations and list measurements update state on timers that no test awaits.
+const IGNORED_MESSAGE_PATTERN = /not wrapped in act\(|not configured to support act\(/;
+let consoleMessages = [];
+
+function recordConsoleMessage(...values) {
+  const message = format(...values);
+  if (!IGNORED_MESSAGE_PATTERN.test(message)) {
+    consoleMessages.push(message);
+  }
+}
+
+beforeEach(() => {
+  consoleMessages = [];
+  console.error = recordConsoleMessage;
+  console.warn = recordConsoleMessage;
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(`The test wrote to the console:\n${consoleMessages.join('\n')}`);
+  }
+});
