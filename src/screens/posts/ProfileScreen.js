@@ -39,7 +39,7 @@ export function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const insets = useSafeAreaInsets();
-  const { query, refresh } = useProfile(username);
+  const query = useProfile(username);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { posts, isBlocked = false } = query.data ?? {};
   const handle = formatHandle(username);
@@ -71,7 +71,6 @@ export function ProfileScreen({ navigation, route }) {
       <PostList
         query={query}
         posts={posts}
-        onRefresh={refresh}
         bottomInset={user ? insets.bottom : 0}
         header={<ProfileHeader username={username} isBlocked={isBlocked} />}
         empty={<NoPosts handle={handle} isOwn={isOwn} isBlocked={isBlocked} />}

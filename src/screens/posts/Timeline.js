@@ -8,12 +8,11 @@ import { PostList } from './PostList';
 /** Everyone's public posts, newest first. */
 export function Timeline() {
   const { t } = useTranslation();
-  const { query, refresh } = useExplore();
+  const query = useExplore();
   return (
     <PostList
       query={query}
       posts={query.data}
-      onRefresh={refresh}
       empty={
         <EmptyState
           icon={Compass}

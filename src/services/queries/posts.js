@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { getPost, getProfile, listPosts } from '../api/posts';
 import { useApiClient } from '../providers/ApiProvider';
 import { canRefetchAutomatically } from './linkListQuery';
-import { CURSOR_PAGING, flattenPages, takeFirstPages } from './paging';
+import { CURSOR_PAGING, flattenPages } from './paging';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 export const postKeys = {
@@ -13,7 +13,6 @@ export const postKeys = {
   detail: (postId) => ['posts', 'detail', postId],
 };
 
-/** Returns the infinite `query`, and a `refresh` function that reloads only its first page. */
 function usePostList(options) {
   const { queryKey } = options;
   const queryClient = useQueryClient();
@@ -27,15 +26,10 @@ function usePostList(options) {
     queryClient.refetchQueries({ queryKey, predicate: canRefetchAutomatically }, refetchOptions),
   );
 
-  function refresh() {
-    queryClient.setQueryData(queryKey, (data) => data && takeFirstPages(data, 1));
-    return query.refetch();
-  }
-
-  return { query, refresh };
+  return query;
 }
 
-/** Returns `{query, refresh}`, where `query.data` is the list of loaded posts. */
+/** `data` is the list of loaded posts. */
 export function useExplore() {
   const apiClient = useApiClient();
   return usePostList({
@@ -48,7 +42,7 @@ function selectProfile(data) {
   return { isBlocked: data.pages[0].isBlocked, posts: flattenPages(data) };
 }
 
-/** Returns `{query, refresh}`, where `query.data` is `{isBlocked, posts}`. */
+/** `data` is `{isBlocked, posts}`. */
 export function useProfile(username) {
   const apiClient = useApiClient();
   return usePostList({
