@@ -1,5 +1,101 @@
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function LinkDetailScreen() {
-  return <Screen title="LinkDetail" />;
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LinkActions } from '../../components/LinkActions';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useIsOnline } from '../../services/api/connectivity';
+import { useLink } from '../../services/queries/links';
+import { useLinkStatistics } from '../../services/queries/statistics';
+import { Breakdowns } from './Breakdowns';
+import { ClicksCard, DEFAULT_RANGE } from './ClicksCard';
+import { LinkDetailsCard } from './LinkDetailsCard';
+import { LinkMenu } from './LinkMenu';
+import { LinkNotice } from './LinkNotice';
+import { LinkSummary } from './LinkSummary';
+import { LinkSummarySkeleton } from './StatisticsSkeletons';
+
+export const POLL_INTERVAL_MS = 3000;
+
+function isLinkMissing({ error }) {
+  return error?.code === 'link_not_found';
+}
+
+/** Polls the link while its screen is in front and the server is reachable. */
+function usePolledLink(linkId) {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  return useLink(linkId, {
+    refetchInterval: ({ state }) =>
+      isFocused && isOnline && !isLinkMissing(state) && POLL_INTERVAL_MS,
+  });
+}
+
+export function LinkDetailScreen({ route, navigation }) {
+  const { linkId } = route.params;
+  const { t } = useTranslation();
+  const [range, setRange] = useState(DEFAULT_RANGE);
+  const linkQuery = usePolledLink(linkId);
+  const statisticsQuery = useLinkStatistics(linkId, range, linkQuery);
+  const link = linkQuery.data;
+  const title = t('statistics.linkTitle');
+  const refresh = () => Promise.all([linkQuery.refetch(), statisticsQuery.refetch()]);
+
+  if (isLinkMissing(linkQuery)) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={Unlink}
+          title={t('statistics.missing.title')}
+          message={t('errors.link_not_found')}
+          action={{ label: t('statistics.missing.action'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  if (!link && linkQuery.error) {
+    return (
+      <Screen title={title}>
+        <ErrorState error={linkQuery.error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  const totalClicks = Math.max(link?.clicks ?? 0, statisticsQuery.data?.totalClicks ?? 0);
+  return (
+    <Screen
+      title={title}
+      actions={link && <LinkMenu link={link} />}
+      refreshControl={<PullToRefresh onRefresh={refresh} />}
+    >
+      <OfflineBanner />
+      {link ? (
+        <>
+          <LinkSummary link={link} />
+          <LinkNotice link={link} />
+          <LinkActions link={link} />
+        </>
+      ) : (
+        <LinkSummarySkeleton />
+      )}
+      <ClicksCard
+        query={statisticsQuery}
+        range={range}
+        onRangeChange={setRange}
+        aside={
+          <Text variant="caption" color="textSecondary">
+            {t('statistics.totalClicks', { total: totalClicks })}
+          </Text>
+        }
+      />
+      <Breakdowns query={statisticsQuery} />
+      {link && <LinkDetailsCard link={link} />}
+    </Screen>
+  );
 }
