@@ -1,0 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { I18nManager } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { buildTimeSeries } from './factories';
+import { renderLinkDetail } from './renderLinkDetail';
+
+const HIDDEN = { includeHiddenElements: true };
+const WEEK = { clickCount: 20, timeSeries: buildTimeSeries([1, 0, 12, 0, 0, 2, 5]) };
+
+async function renderChart(statistics = WEEK) {
+  await renderLinkDetail({ statistics });
+  const chart = await screen.findByRole('slider');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
+  return chart;
+}
+
+test('the chart has a text summary', async () => {
+  expect(await renderChart()).toHaveAccessibleName(
+    'Graph of clicks over time. 20 clicks in this period. Peak: Wed, Jan 6, 12 clicks.',
+  );
+});
+
+test('the date axis runs from the first day to today', async () => {
+  await renderChart();
+
+  const labels = screen.getAllByText(/^(Jan \d+|Today)$/, HIDDEN);
+
+  expect(labels.map((label) => label.props.children)).toEqual(['Jan 4', 'Jan 6', 'Jan 8', 'Today']);
+});
+
+test('a touch shows the nearest day in a tooltip', async () => {
+  await renderChart();
+
+  act(() => fireGestureHandler(getByGestureTestId('chartPan'), [{ state: State.BEGAN, x: 110 }]));
+
+  expect(screen.getByText('12 clicks')).toBeOnTheScreen();
+  expect(screen.getByText('Wed, Jan 6')).toBeOnTheScreen();
+});
+
+test('a screen reader steps back from today', async () => {
+  const chart = await renderChart();
+
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: 'Sat, Jan 9, 2 clicks' });
+});
+
+test.each([
+  ['week', 'Week of Jan 10, 5 clicks'],
+  ['month', 'Jan 2027, 5 clicks'],
+])('a point of the interval %s is named for it', async (interval, expected) => {
+  expect(await renderChart({ ...WEEK, interval })).toHaveAccessibilityValue({ text: expected });
+});
+
+test('the line is reversed where the chart library mirrors it', async () => {
+  const rtlSetting = jest.replaceProperty(I18nManager, 'isRTL', true);
+
+  await renderChart();
+
+  const { data } = screen.UNSAFE_getByType(LineChart).props;
+  rtlSetting.restore();
+  expect(data.map((point) => point.value)).toEqual([5, 2, 0, 0, 12, 0, 1]);
+});

@@ -1,0 +1,130 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '../../support/apiStub';
+import { getCurrentRoute } from '../../support/renderApp';
+import { LINK, renderLinkDetail, renderLinkMenu } from './renderLinkDetail';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const getChanges = (api) => api.getRequests('PATCH /links/:id').map((request) => request.body);
+
+test.each([
+  ['Copy', (services) => services.clipboard.text],
+  ['Share', (services) => services.sharing.sharedUrls[0]],
+  ['Open', (services) => services.browser.openedUrls[0]],
+])('%s uses the short URL', async (name, getUsedUrl) => {
+  const { user, services } = await renderLinkDetail();
+
+  await user.press(await findButton(name));
+
+  expect(getUsedUrl(services)).toBe(LINK.shortUrl);
+});
+
+test('QR opens the code of the short URL', async () => {
+  const { user } = await renderLinkDetail();
+
+  await user.press(await findButton('QR'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Qr', params: { shortUrl: LINK.shortUrl } });
+});
+
+test('Edit link opens the edit screen', async () => {
+  const { user } = await renderLinkMenu();
+
+  await user.press(await findButton(/Edit link/));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'EditLink', params: { linkId: LINK.id } });
+});
+
+test('the public switch publishes the link', async () => {
+  const { user, api } = await renderLinkMenu({ link: { isPublic: false } });
+
+  await user.press(screen.getByRole('switch', { name: 'Public post' }));
+
+  expect(getChanges(api)).toEqual([{ isPublic: true }]);
+});
+
+test('the public switch turns back off with the reason if saving fails', async () => {
+  const { user } = await renderLinkMenu({
+    link: { isPublic: false },
+    api: { 'PATCH /links/:id': refuse(503, 'service_unavailable') },
+  });
+
+  await user.press(screen.getByRole('switch', { name: 'Public post' }));
+
+  expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Public post' })).not.toBeChecked();
+});
+
+test('Pause link pauses the link', async () => {
+  const { user, api } = await renderLinkMenu();
+
+  await user.press(await findButton(/Pause link/));
+
+  expect(getChanges(api)).toEqual([{ isPaused: true }]);
+});
+
+test('the notice of a paused link resumes it', async () => {
+  const link = { isPaused: true, unavailableReason: 'paused' };
+  const { user, api } = await renderLinkDetail({ link });
+
+  await user.press(await findButton('Resume'));
+
+  expect(getChanges(api)).toEqual([{ isPaused: false }]);
+});
+
+test('a link that an operator disabled cannot be resumed', async () => {
+  await renderLinkMenu({ link: { isPaused: true, unavailableReason: 'moderated' } });
+
+  expect(screen.queryByRole('button', { name: /Resume/ })).not.toBeOnTheScreen();
+});
+
+test('Export daily clicks shares a CSV file', async () => {
+  const { user, services } = await renderLinkMenu({
+    api: { 'GET /links/:id/clicks/export': 'Date,Clicks\r\n' },
+  });
+
+  await user.press(await findButton(/Export daily clicks/));
+
+  await waitFor(() =>
+    expect(services.sharing.sharedFiles).toMatchObject([{ name: 'atajo-menu-clicks.csv' }]),
+  );
+});
+
+test('changes are disabled while offline', async () => {
+  const { services } = await renderLinkMenu();
+
+  act(() => services.network.setOnline(false));
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(await findButton('Delete link')).toBeDisabled();
+});
+
+test('Delete link first states the consequence', async () => {
+  const { user, api } = await renderLinkMenu();
+
+  await user.press(await findButton('Delete link'));
+
+  expect(await screen.findByText(/atajo.example\/menu and its printed QR codes/)).toBeOnTheScreen();
+  expect(api.getRequests('DELETE /links/:id')).toEqual([]);
+});
+
+test('confirming the deletion deletes the link and leaves the screen', async () => {
+  const { user, api } = await renderLinkMenu({ api: { 'DELETE /links/:id': {} } });
+  await user.press(await findButton('Delete link'));
+
+  await user.press(await findButton('Delete'));
+
+  await waitFor(() => expect(getCurrentRoute().name).not.toBe('LinkDetail'));
+  expect(api.getRequests('DELETE /links/:id')).toHaveLength(1);
+});
+
+test('a failed deletion shows its error in the sheet', async () => {
+  const { user } = await renderLinkMenu({
+    api: { 'DELETE /links/:id': refuse(503, 'service_unavailable') },
+  });
+  await user.press(await findButton('Delete link'));
+
+  await user.press(await findButton('Delete'));
+
+  expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
+});
