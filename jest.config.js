@@ -20,6 +20,8 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
     testMatch: ['<rootDir>/test/**/*.test.js'],
+    // These tests generate the native projects of both platforms themselves.
+    testPathIgnorePatterns: platform === 'android' ? ['<rootDir>/test/config/'] : [],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockLibraries.js',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
@@ -20,6 +21,11 @@ import { sizes, spacing } from './theme/tokens';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 import { useUrlActions } from './useUrlActions';
+
+// Each search has its own copies of the links, so props are compared by value.
+function hasEqualLink(previousProps, { link }) {
+  return replaceEqualDeep(previousProps.link, link) === previousProps.link;
+}
 
 /** One of the member's links. The card opens Link detail, and its thumbnail the destination. */
 export const LinkCard = memo(function LinkCard({ link }) {
@@ -91,7 +97,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
       />
     </Card>
   );
-});
+}, hasEqualLink);
 
 const styles = StyleSheet.create({
   body: {

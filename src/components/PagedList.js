@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,8 @@ function getItemKey(item) {
 
 /**
  * The cards of an infinite `query` whose `data` is a flat list, with pull-to-refresh, infinite
- * scroll, and the `skeleton`, `empty` and error states. `items` replaces `query.data`.
+ * scroll, and the `skeleton`, `empty` and error states. `items` replaces `query.data`, and the
+ * list returns to its top when `scrollResetKey` changes.
  */
 export function PagedList({
   query,
@@ -43,10 +44,14 @@ export function PagedList({
   skeleton,
   empty,
   onRefresh = query.refetch,
+  scrollResetKey,
   bottomInset = 0,
 }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const scrollProps = {
     keyboardDismissMode: 'on-drag',

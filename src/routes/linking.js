@@ -1,6 +1,6 @@
 /** Deep links such as atajo://links/12. None of them changes data. */
 export const linking = {
-  prefixes: ['atajo://'],
+  prefixes: ['atajo://', 'atajo-dev://'],
   // Shared content arrives at this address, and the share intake handles it.
   filter: (url) => !url.includes('://expo-sharing'),
   config: {

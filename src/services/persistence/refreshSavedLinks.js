@@ -6,7 +6,7 @@ import {
 import { createApiClient } from '../api/createApiClient';
 import { createQueryClient } from '../queries/createQueryClient';
 import { buildLinkListQuery } from '../queries/linkListQuery';
-import { createPersistOptions } from './savedQueries';
+import { createPersistOptions, SAVED_PAGE_COUNT } from './savedQueries';
 import { loadSession } from './storedSession';
 
 /** Updates the saved list without any screen. Rejects with an `ApiError` if a call fails. */
@@ -21,7 +21,10 @@ export async function refreshSavedLinks(services) {
   const options = { queryClient, ...createPersistOptions(services.storage, session.user.id) };
 
   await persistQueryClientRestore(options);
-  await queryClient.fetchInfiniteQuery(buildLinkListQuery(apiClient));
+  await queryClient.fetchInfiniteQuery({
+    ...buildLinkListQuery(apiClient),
+    pages: SAVED_PAGE_COUNT,
+  });
   // The member can sign out while the call is in progress.
   if ((await loadSession(services))?.token === session.token) {
     await persistQueryClientSave(options);

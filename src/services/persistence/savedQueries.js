@@ -8,7 +8,7 @@ const CACHE_VERSION = 1;
 // Android cannot read back an AsyncStorage value over 2 MB, and a character can take three bytes.
 const MAX_SERIALIZED_LENGTH = 600_000;
 
-export const SAVED_PAGE_COUNT = 10;
+export const SAVED_PAGE_COUNT = 5;
 
 /** Spread into a query's options to keep its data on the device. */
 export const SAVED_QUERY = { meta: { isSaved: true }, gcTime: Infinity };

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { removeSavedQueries } from '../persistence/savedQueries';
 import { removeSession, saveSession } from '../persistence/storedSession';
@@ -13,7 +21,13 @@ export function SessionProvider({ initialSession, children }) {
   const [session, setSession] = useState(initialSession);
   const token = session?.token ?? null;
 
+  // Only changes are stored: a keychain that was unreadable at launch must keep its token.
+  const storedSessionRef = useRef(initialSession);
   useEffect(() => {
+    if (session === storedSessionRef.current) {
+      return;
+    }
+    storedSessionRef.current = session;
     const storageUpdate = session
       ? saveSession(services, session)
       : Promise.all([removeSession(services), removeSavedQueries(services.storage)]);

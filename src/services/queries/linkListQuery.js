@@ -3,7 +3,7 @@ import { SAVED_PAGE_COUNT, SAVED_QUERY } from '../persistence/savedQueries';
 import { DEFAULT_LINK_FILTERS, linkKeys } from './linkCache';
 import { CURSOR_PAGING } from './paging';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 100;
 
 /** A refetch reloads every loaded page in turn, which is too slow to do unasked for a long list. */
 export function canRefetchAutomatically(query) {

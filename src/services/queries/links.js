@@ -71,9 +71,10 @@ export function useTags() {
 }
 
 /** Reloads the lists and tags, whose order and membership only the server knows. */
-export function invalidateLinkLists(queryClient) {
-  queryClient.invalidateQueries({ queryKey: linkKeys.lists, predicate: canRefetchAutomatically });
-  queryClient.invalidateQueries({ queryKey: linkKeys.tags });
+export function invalidateLinkLists(queryClient, refetchOptions) {
+  const shortLists = { queryKey: linkKeys.lists, predicate: canRefetchAutomatically };
+  queryClient.invalidateQueries(shortLists, refetchOptions);
+  queryClient.invalidateQueries({ queryKey: linkKeys.tags }, refetchOptions);
 }
 
 /** `mutate` takes the fields of `POST /links` and an `idempotencyKey`. */
