@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CountryFlag } from './CountryFlag';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -12,7 +13,6 @@ import { createThemedStyles } from '../../components/theme/ThemeProvider';
 import { radius, sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { getCountryName } from '../../utils/countries';
-import { CountryFlag } from './CountryFlag';
 
 export function CountryField({ control }) {
   const { t, i18n } = useTranslation();

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CountryFlag } from './CountryFlag';
 import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../components/theme/tokens';
 import { listCountries } from '../../utils/countries';
-import { CountryFlag } from './CountryFlag';
 
 /** Returns the choice to the Business screen as its `country` parameter. */
 export function CountryScreen({ navigation, route }) {

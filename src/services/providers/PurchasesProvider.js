@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useServices } from './ServicesProvider';
+import { useSession } from './SessionProvider';
 import { useIsOnline } from '../api/connectivity';
 import { useAdsInitialization } from '../queries/ads';
 import { useCompletePurchase } from '../queries/purchases';
-import { useServices } from './ServicesProvider';
-import { useSession } from './SessionProvider';
 
 const VERIFICATION_RETRY_MS = 3 * 60 * 1000;
 // The store has taken the payment, and the server has not confirmed it yet.
@@ -35,14 +35,18 @@ function MemberPurchasesProvider({ user, children }) {
   }
 
   /** Never verifies a finished purchase unasked: that would take it from another account. */
-  async function resumePurchase() {
-    // A device without a store, or without a connection, has nothing to resume.
-    const [unfinishedPurchase] = await billing.getUnfinishedPurchases().catch(() => []);
-    const purchase = unverifiedPurchaseRef.current ?? unfinishedPurchase;
-    if (purchase && !isStoreOpenRef.current) {
-      verifyPurchase(purchase);
-    }
-    setHasCheckedStore(true);
+  function resumePurchase() {
+    billing
+      .getUnfinishedPurchases()
+      // A device without a store, or without a connection, has nothing to resume.
+      .catch(() => [])
+      .then(([unfinishedPurchase]) => {
+        const purchase = unverifiedPurchaseRef.current ?? unfinishedPurchase;
+        if (purchase && !isStoreOpenRef.current) {
+          verifyPurchase(purchase);
+        }
+        setHasCheckedStore(true);
+      });
   }
 
   async function openStore(requestPurchase, { activeStatus, failedStatus }) {

@@ -40,6 +40,8 @@ describe('a transaction', () => {
 });
 
 describe('an unfinished purchase', () => {
+  afterEach(() => jest.useRealTimers());
+
   test('is verified at launch', async () => {
     const { api } = await renderWithStore({ fakeOptions: UNFINISHED_PURCHASE });
 
@@ -68,6 +70,7 @@ describe('an unfinished purchase', () => {
   });
 
   test('is verified again after three minutes', async () => {
+    jest.useFakeTimers();
     const { recoverServer } = await renderWithStore({
       fakeOptions: UNFINISHED_PURCHASE,
       api: STORE_OUTAGE,
