@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TitledCard } from './TitledCard';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../services/i18n/useFormatters';
-import { TitledCard } from './TitledCard';
 
 /** Everything that is set on `link`, with its URLs in full. */
 export function LinkDetailsCard({ link }) {
@@ -18,7 +18,10 @@ export function LinkDetailsCard({ link }) {
     { label: t('statistics.details.tags'), value: link.tags.join(' · ') },
     { label: t('statistics.details.visibility'), value: visibility },
     { label: t('statistics.details.created'), value: formatDateTime(link.createdAt) },
-    { label: t('statistics.details.expiry'), value: link.expiresAt && formatDateTime(link.expiresAt) },
+    {
+      label: t('statistics.details.expiry'),
+      value: link.expiresAt && formatDateTime(link.expiresAt),
+    },
   ];
   return (
     <TitledCard title={t('statistics.details.title')}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useLinkToggles } from './useLinkToggles';
 import { Banner } from '../../components/Banner';
 import { getLinkStatus } from '../../components/linkStatus';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { getDisplayHost } from '../../utils/displayUrl';
-import { useLinkToggles } from './useLinkToggles';
 
 /** Says why `link` does not reach its destination, and offers the remedy. */
 export function LinkNotice({ link }) {
@@ -40,7 +40,10 @@ export function LinkNotice({ link }) {
         return { message: t('statistics.notice.paused', { visitorOutcome }), action: resumeAction };
       case 'expired': {
         const date = formatDateTime(link.expiresAt);
-        return { message: t('statistics.notice.expired', { date, visitorOutcome }), action: editAction };
+        return {
+          message: t('statistics.notice.expired', { date, visitorOutcome }),
+          action: editAction,
+        };
       }
       case 'host_blocked':
         return { message: t('statistics.notice.hostBlocked'), action: supportAction };

@@ -6,7 +6,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { getCountryName } from '../../utils/countries';
 
-const DEVICE_ICONS = { ios: Smartphone, android: Smartphone, desktop: Monitor, other: CircleQuestionMark };
+const DEVICE_ICONS = {
+  ios: Smartphone,
+  android: Smartphone,
+  desktop: Monitor,
+  other: CircleQuestionMark,
+};
 const SOURCE_ICONS = { link: Link, qr: QrCode };
 
 function buildCityDetail({ country, region, city }, cities, language) {

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { POLL_INTERVAL_MS } from '../../../src/screens/statistics/LinkDetailScreen';
-import { NO_REPLY, refuse } from '../../support/apiStub';
 import { buildStatistics } from './factories';
 import { LINK, renderLinkDetail } from './renderLinkDetail';
+import { POLL_INTERVAL_MS } from '../../../src/screens/statistics/LinkDetailScreen';
+import { NO_REPLY, refuse } from '../../support/apiStub';
 
 const STATISTICS_ROUTE = 'GET /links/:id/stats';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { OFFLINE } from '../../support/apiStub';
-import { getCurrentRoute, renderApp } from '../../support/renderApp';
 import { buildOverview, buildStatistics } from './factories';
 import { LINK } from './renderLinkDetail';
+import { OFFLINE } from '../../support/apiStub';
+import { getCurrentRoute, renderApp } from '../../support/renderApp';
 
 function renderOverview(reply) {
   return renderApp({
@@ -39,7 +39,9 @@ test('all-time has no comparison', async () => {
 });
 
 test('a top link opens its Link detail', async () => {
-  const { user } = await renderOverview(buildOverview({ topLinks: [{ link: LINK, clickCount: 2 }] }));
+  const { user } = await renderOverview(
+    buildOverview({ topLinks: [{ link: LINK, clickCount: 2 }] }),
+  );
 
   await user.press(await screen.findByRole('button', { name: /Autumn menu.*2 clicks/ }));
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { LINK, renderLinkDetail, renderLinkMenu } from './renderLinkDetail';
 import { refuse } from '../../support/apiStub';
 import { getCurrentRoute } from '../../support/renderApp';
-import { LINK, renderLinkDetail, renderLinkMenu } from './renderLinkDetail';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const getChanges = (api) => api.getRequests('PATCH /links/:id').map((request) => request.body);
@@ -80,7 +80,7 @@ test('a link that an operator disabled cannot be resumed', async () => {
 
 test('Export daily clicks shares a CSV file', async () => {
   const { user, services } = await renderLinkMenu({
-    api: { 'GET /links/:id/clicks/export': 'Date,Clicks\r\n' },
+    api: { 'GET /links/:id/stats/export': 'Date,Clicks\r\n' },
   });
 
   await user.press(await findButton(/Export daily clicks/));

@@ -1,9 +1,10 @@
 import { memo } from 'react';
+// eslint-disable-next-line no-restricted-imports -- LineChart reads this same flag.
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { useTheme } from '../../../components/theme/ThemeProvider';
 import { PLOT_HEIGHT, PLOT_INSET, SECTION_COUNT } from './chartScale';
+import { useTheme } from '../../../components/theme/ThemeProvider';
 
 // LineChart draws its top rule this far below its own top edge.
 const LINE_CHART_TOP_OFFSET = 10;
