@@ -2,6 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getPostTitle } from './postLabels';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/ThemeProvider';
@@ -10,7 +11,6 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useUrlActions } from '../../components/useUrlActions';
 import { getDisplayHost } from '../../utils/displayUrl';
-import { getPostTitle } from './postLabels';
 
 const LARGE_THUMBNAIL_SIZE = 80;
 

@@ -3,17 +3,17 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptionsMenu } from './OptionsMenu';
+import { PostCardSkeleton } from './PostCardSkeleton';
+import { PostDetails } from './PostDetails';
+import { getPostTitle } from './postLabels';
+import { SignInPrompt } from './SignInPrompt';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../services/providers/SessionProvider';
 import { usePost } from '../../services/queries/posts';
-import { OptionsMenu } from './OptionsMenu';
-import { PostCardSkeleton } from './PostCardSkeleton';
-import { PostDetails } from './PostDetails';
-import { getPostTitle } from './postLabels';
-import { SignInPrompt } from './SignInPrompt';
 
 export function PostScreen({ navigation, route }) {
   const { t } = useTranslation();
