@@ -1,0 +1,33 @@
+import { Buffer } from 'node:buffer';
+
+import { screen } from '@testing-library/react-native';
+import { PNG } from 'pngjs';
+import { PixelRatio } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { QrImage } from '../../../src/screens/qr/QrImage';
+
+const STROKE_PATTERN = /M(\S+) (\S+) L(\S+)/g;
+
+/** Stands in for the native capture: paints the horizontal strokes that `viewRef` renders. */
+export async function captureRenderedQr(viewRef) {
+  const image = screen.UNSAFE_getAllByType(QrImage).find(({ props }) => props.ref === viewRef);
+  const svg = image.findByType(Svg).props;
+  const { d, stroke, strokeWidth } = image.findByType(Path).props;
+  const [origin, , viewBoxSize] = svg.viewBox.split(' ').map(Number);
+  const pixelSize = Math.round(svg.width * PixelRatio.get());
+  const toPixels = (value) => Math.round(((value - origin) * pixelSize) / viewBoxSize);
+
+  const png = new PNG({ width: pixelSize, height: pixelSize });
+  png.data.fill(255);
+  const color = Buffer.from(`${stroke.slice(1)}ff`, 'hex');
+  for (const match of d.matchAll(STROKE_PATTERN)) {
+    const [startX, centerY, endX] = match.slice(1).map(Number);
+    const endRow = toPixels(centerY + strokeWidth / 2);
+    for (let row = toPixels(centerY - strokeWidth / 2); row < endRow; row += 1) {
+      const rowOffset = row * pixelSize;
+      png.data.fill(color, (rowOffset + toPixels(startX)) * 4, (rowOffset + toPixels(endX)) * 4);
+    }
+  }
+  return PNG.sync.write(png).toString('base64');
+}
