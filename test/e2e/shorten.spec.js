@@ -23,7 +23,9 @@ test('acceptance check 1: a new link is copied and listed', async ({ app, page, 
 
   await expect(app.getByText('Copied')).toBeVisible();
   const shortUrl = await readClipboard(page);
-  expect(await listLinks(member)).toMatchObject([{ longUrl: 'https://example.org/page', shortUrl }]);
+  expect(await listLinks(member)).toMatchObject([
+    { longUrl: 'https://example.org/page', shortUrl },
+  ]);
   await app.getByRole('tab', { name: 'My links' }).click();
   await expect(app.getByRole('button', { name: /0 clicks/ })).toHaveCount(1);
 });

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { refuse } from '../../support/apiStub';
 import { buildPage } from '../../support/factories';
-import { fillField, getShortenButton, getUrlField, renderShorten, submitUrl } from './renderShorten';
+import {
+  fillField,
+  getShortenButton,
+  getUrlField,
+  renderShorten,
+  submitUrl,
+} from './renderShorten';
 
 function toggleOptions(user) {
   return user.press(screen.getByRole('button', { name: /More options/ }));
