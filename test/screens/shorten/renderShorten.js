@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { refuse } from '../../support/apiStub';
 import { buildLink, buildPage } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
@@ -12,7 +13,7 @@ function buildLinkRoutes() {
   return {
     'POST /links/lookup': NEW_URL_LOOKUP,
     'GET /links': () => buildPage(links),
-    'GET /links/:id': () => links[0],
+    'GET /links/:id': () => links[0] ?? refuse(404, 'link_not_found'),
     'POST /links': ({ body }) => {
       const slug = body.slug ?? 'k7Qm2x';
       const longUrl = body.longUrl.replace(/^(?!https?:)/, 'https://');
