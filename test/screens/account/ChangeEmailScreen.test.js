@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { refuse } from '../../support/apiStub';
+import { buildUser } from '../../support/factories';
+import { navigateTo, renderApp } from '../../support/renderApp';
+import { submitForm } from '../accountForms';
+
+const NEW_EMAIL = 'new@example.com';
+
+async function requestChange(api) {
+  const app = await renderApp({ route: 'Account', api: { 'POST /me/email-change': null, ...api } });
+  await navigateTo('ChangeEmail');
+  const fields = { 'New e-mail': NEW_EMAIL, 'Current password': 'correct horse' };
+  await submitForm(app.user, fields, 'Send code');
+  return app;
+}
+
+test('the code step names the new address', async () => {
+  await requestChange();
+
+  expect(await screen.findByText(/We sent a code to new@example\.com/)).toBeOnTheScreen();
+});
+
+test('the code changes the address on Account', async () => {
+  const reply = buildUser({ email: NEW_EMAIL });
+  const { user } = await requestChange({ 'POST /me/email-change/confirm': reply });
+
+  await submitForm(user, { '6-digit code': '123456' }, 'Confirm');
+
+  expect(await screen.findByText(NEW_EMAIL)).toBeOnTheScreen();
+});
+
+test('a taken address says so', async () => {
+  await requestChange({ 'POST /me/email-change': refuse(409, 'email_taken', { field: 'email' }) });
+
+  expect(await screen.findByText('An account already uses this e-mail')).toBeOnTheScreen();
+});
+
+test('an address taken since the request says so on the code step', async () => {
+  const refusal = refuse(409, 'email_taken', { field: 'email' });
+  const { user } = await requestChange({ 'POST /me/email-change/confirm': refusal });
+
+  await submitForm(user, { '6-digit code': '123456' }, 'Confirm');
+
+  expect(await screen.findByText('An account already uses this e-mail')).toBeOnTheScreen();
+});

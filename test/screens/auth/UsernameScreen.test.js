@@ -1,0 +1,49 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { refuse } from '../../support/apiStub';
+import { buildUser } from '../../support/factories';
+import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { submitForm } from '../accountForms';
+
+function renderUsername(reply) {
+  const member = buildUser({ username: null, email: 'ana@exmaple.com' });
+  return renderApp({ member, api: { 'PUT /me/username': reply } });
+}
+
+test('the screen shows the address of the account', async () => {
+  await renderUsername();
+
+  expect(await screen.findByText('ana@exmaple.com')).toBeOnTheScreen();
+});
+
+test('a saved username opens Shorten', async () => {
+  const { user } = await renderUsername(({ body }) => buildUser(body));
+
+  await submitForm(user, { Username: 'ana' }, 'Continue');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Shorten'));
+});
+
+test('a taken username says so', async () => {
+  const { user } = await renderUsername(refuse(409, 'username_taken', { field: 'username' }));
+
+  await submitForm(user, { Username: 'ana' }, 'Continue');
+
+  expect(await screen.findByText('That name is taken')).toBeOnTheScreen();
+});
+
+test('an invalid username states the rule', async () => {
+  const { user } = await renderUsername();
+
+  await submitForm(user, { Username: 'añá' }, 'Continue');
+
+  expect(await screen.findByText('Use 3–20 characters: a–z, 0–9 and _')).toBeOnTheScreen();
+});
+
+test('going back returns to Sign-in', async () => {
+  const { user } = await renderUsername();
+
+  await user.press(screen.getByRole('button', { name: 'Not right? Go back' }));
+
+  expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
+});
