@@ -16,8 +16,8 @@ from atajo.core.pages import get_request_locale
 from atajo.core.rate_limits import get_client_network
 from atajo.core.settings import Settings
 
-# Shorter than the app's own timeout, so that an overload shows as an error and not as a stall.
-QUEUE_TIMEOUT_SECONDS = 8
+# Long enough for a burst of slow requests to drain. An outage is answered without queueing.
+QUEUE_TIMEOUT_SECONDS = 25
 
 
 async def get_context(request: Request) -> AppContext:

@@ -17,7 +17,14 @@ def build_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int) -> Engine:
+def create_database_engine(
+    database_url: str, pool_size: int, prepare_threshold: int | None = None
+) -> Engine:
+    """psycopg prepares a statement after `prepare_threshold` executions, or by default never.
+
+    A prepared statement soon switches to one generic plan, but the best plan for a search or for
+    statistics depends on the parameter values.
+    """
     return create_engine(
         build_sqlalchemy_url(database_url),
         pool_size=pool_size,
@@ -26,9 +33,7 @@ def create_database_engine(database_url: str, pool_size: int) -> Engine:
         pool_pre_ping=True,
         # Statement parameters hold personal data, and SQLAlchemy would put them in exceptions.
         hide_parameters=True,
-        # A prepared statement soon switches to one generic plan, but the best plan for a search
-        # or for statistics depends on the parameter values.
-        connect_args={**CONNECTION_OPTIONS, "prepare_threshold": None},
+        connect_args={**CONNECTION_OPTIONS, "prepare_threshold": prepare_threshold},
     )
 
 

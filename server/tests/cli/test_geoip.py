@@ -1,19 +1,17 @@
+from functools import partial
+
 import pytest
-from typer.testing import CliRunner
 
 from atajo.cli import environment
-from atajo.cli.main import app
 from atajo.features.geoip import service
-from dev.processes import build_environment
 from tests.geoip_files import CUENCA_LINE, QUITO_LINE
 
 
 @pytest.fixture
-def run_import(database_url, adapters, monkeypatch):
+def run_import(run_command, adapters, monkeypatch):
     """A function that runs the command with the fake download source."""
     monkeypatch.setattr(environment, "create_adapters", lambda _: adapters)
-    runner = CliRunner(env=build_environment(database_url))
-    return lambda *arguments: runner.invoke(app, ["import-geoip", *map(str, arguments)])
+    return partial(run_command, "import-geoip")
 
 
 def test_import_geoip_reports_progress(run_import, tmp_path, monkeypatch):

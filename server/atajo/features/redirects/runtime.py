@@ -23,7 +23,9 @@ class RedirectRuntime:
         self.loader = TargetLoader(context, self.cache)
         self.listener = ChangeListener(context, self.cache)
         self.click_buffer = ClickBuffer(settings.click_buffer_size)
-        self.writer_engine = create_database_engine(settings.database_url, pool_size=1)
+        self.writer_engine = create_database_engine(
+            settings.database_url, pool_size=1, prepare_threshold=1
+        )
 
     @asynccontextmanager
     async def run_tasks(self) -> AsyncIterator[None]:

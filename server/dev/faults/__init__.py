@@ -1,0 +1,1 @@
+"""Faults injected into real processes. Tests assert the outcomes; a benchmark times them."""
