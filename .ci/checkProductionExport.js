@@ -37,7 +37,9 @@ function checkBundle(platform) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
   }
   if (size > MAX_BYTECODE_BYTES) {
-    throw new Error(`The ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}.`);
+    throw new Error(
+      `The ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}.`,
+    );
   }
 }
 

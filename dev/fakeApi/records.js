@@ -57,6 +57,7 @@ function createDomain(id, hostname) {
   return {
     id,
     hostname,
+    displayHostname: hostname,
     status: 'pending',
     verifyRecordName: `_shortlink-verify.${hostname}`,
     verifyToken: randomUUID(),
@@ -64,6 +65,7 @@ function createDomain(id, hostname) {
     checkFailure: null,
     routingTarget: DOMAIN,
     isRouted: false,
+    hasWebsite: false,
     suggestedHostname: null,
   };
 }

@@ -70,7 +70,13 @@ function createRoutes() {
     'GET /business-requests': () => replyWithPage(businessRequests),
     'POST /business-requests': ({ body }) => {
       const { country, message, taxId = null } = body;
-      const request = createMessage({ country, message, taxId, status: 'new', invoiceNumber: null });
+      const request = createMessage({
+        country,
+        message,
+        taxId,
+        status: 'new',
+        invoiceNumber: null,
+      });
       businessRequests.unshift(request);
       return reply(request, 201);
     },

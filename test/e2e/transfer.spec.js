@@ -1,6 +1,11 @@
 import { expect, test } from './support/fixtures';
 
-test('an imported link appears in My links and redirects', async ({ app, page, member, server }) => {
+test('an imported link appears in My links and redirects', async ({
+  app,
+  page,
+  member,
+  server,
+}) => {
   const slug = `menu-${member.user.id.slice(0, 8)}`;
   const text = `Link;Title;Destination URL\r\nbit.ly/${slug};Menú;https://example.org/menu\r\n`;
   await app.open({ member, route: ['ImportExport'] });

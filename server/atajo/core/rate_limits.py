@@ -4,13 +4,21 @@ import ipaddress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import Session, col, delete
 
 from atajo.core.clock import EPOCH, get_current_time
 from atajo.core.errors import RateLimitedError
 from atajo.core.settings import Settings
 from atajo.models.rate_limit import RateLimitCounter
+
+# Plain SQL, because SQLAlchemy compiles its ON CONFLICT construct again on every call.
+INCREMENT_USAGE = text("""
+    INSERT INTO rate_limit_counters AS counter (key, reset_at, usage_count)
+    VALUES (:key, :reset_at, :amount)
+    ON CONFLICT (key, reset_at) DO UPDATE SET usage_count = counter.usage_count + :amount
+    RETURNING usage_count
+""")
 
 
 @dataclass(frozen=True)
@@ -35,16 +43,8 @@ def increment_usage(
     `subject` is stored as an HMAC, because it may be an IP or e-mail address.
     """
     key = settings.sign(f"rate-limit:{limit.name}", subject)
-    statement = (
-        insert(RateLimitCounter)
-        .values(key=key, reset_at=limit.get_reset_time(), usage_count=amount)
-        .on_conflict_do_update(
-            index_elements=["key", "reset_at"],
-            set_={"usage_count": RateLimitCounter.usage_count + amount},
-        )
-        .returning(col(RateLimitCounter.usage_count))
-    )
-    return session.connection().execute(statement).scalar_one()
+    parameters = {"key": key, "reset_at": limit.get_reset_time(), "amount": amount}
+    return int(session.connection().execute(INCREMENT_USAGE, parameters).scalar_one())
 
 
 def enforce_rate_limit(

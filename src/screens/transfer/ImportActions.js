@@ -19,7 +19,9 @@ export function ImportActions({ file, report, linkImport, onClose }) {
     );
   }
   if (report.createdCount === 0) {
-    return <Button variant="secondary" label={t('transfer.review.chooseAnother')} onPress={onClose} />;
+    return (
+      <Button variant="secondary" label={t('transfer.review.chooseAnother')} onPress={onClose} />
+    );
   }
   return (
     <>

@@ -46,7 +46,9 @@ export function ImportReview({ file, firstPreview, onClose }) {
       title={t('transfer.review.title')}
       isScrollable={false}
       onBack={onClose}
-      footer={<ImportActions file={file} report={report} linkImport={linkImport} onClose={onClose} />}
+      footer={
+        <ImportActions file={file} report={report} linkImport={linkImport} onClose={onClose} />
+      }
     >
       <FlashList
         data={rows}

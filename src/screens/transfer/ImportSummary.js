@@ -32,7 +32,9 @@ export function ImportSummary({ fileName, report }) {
           {fileName}
         </Text>
         <Text role="heading" aria-live="polite" variant="subtitle">
-          {t(isDryRun ? 'transfer.review.ready' : 'transfer.review.imported', { total: createdCount })}
+          {t(isDryRun ? 'transfer.review.ready' : 'transfer.review.imported', {
+            total: createdCount,
+          })}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t('transfer.review.history')}

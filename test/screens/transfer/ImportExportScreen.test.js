@@ -12,7 +12,13 @@ const NEW_ROW = {
   reason: null,
   message: null,
 };
-const REFUSED_ROW = { ...NEW_ROW, line: 3, outcome: 'refused', shortUrl: null, reason: 'slug_taken' };
+const REFUSED_ROW = {
+  ...NEW_ROW,
+  line: 3,
+  outcome: 'refused',
+  shortUrl: null,
+  reason: 'slug_taken',
+};
 
 function stubImport(fields) {
   return ({ query }) => ({
@@ -28,7 +34,10 @@ function stubImport(fields) {
 }
 
 async function chooseFile(importReply = stubImport(), file = FILE) {
-  const app = await renderApp({ route: 'ImportExport', api: { 'POST /links/import': importReply } });
+  const app = await renderApp({
+    route: 'ImportExport',
+    api: { 'POST /links/import': importReply },
+  });
   app.services.documents.nextFile = file;
   await app.user.press(await screen.findByRole('button', { name: 'Choose a file' }));
   return app;
