@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,7 +24,10 @@ from atajo.routes import api_router, pages_router
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    # A full collection pauses every request. This keeps the imported modules out of it.
+    gc.freeze()
+    return app
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:

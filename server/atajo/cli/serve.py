@@ -1,5 +1,6 @@
 import os
 import signal
+from contextlib import ExitStack
 from tempfile import TemporaryDirectory
 from typing import Annotated, Any
 
@@ -36,8 +37,9 @@ def run_server(
     """Serve the API, the redirects and the web pages."""
     with open_context() as context:
         require_current_schema(context.engine)
-    with TemporaryDirectory(prefix="atajo-metrics-") as metrics_directory:
+    with ExitStack() as stack:
         if workers > 1:
+            metrics_directory = stack.enter_context(TemporaryDirectory(prefix="atajo-metrics-"))
             os.environ[MULTIPROCESS_DIRECTORY_VARIABLE] = metrics_directory
         uvicorn.run(
             "atajo.main:create_production_app",

@@ -8,7 +8,7 @@ class ServerSettings(BaseSettings):
     """Connection pools, the redirect path and monitoring."""
 
     database_pool_size: PositiveInt = 10
-    redirect_cache_megabytes: PositiveInt = 64
+    redirect_cache_megabytes: PositiveInt = 48
     click_buffer_size: PositiveInt = 100_000
     geoip_auto_update: bool = True
     metrics_token: Annotated[SecretStr, Field(min_length=16)] | None = None

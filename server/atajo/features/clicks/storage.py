@@ -88,12 +88,12 @@ INSERT_CLICKS = text("""
 
 def store_clicks(engine: Engine, clicks: Sequence[PendingClick]) -> int:
     """Return how many clicks were new. Storing the same batch again stores nothing."""
-    window = {"minute_devices": encode_json(list_nearby_minutes(clicks))}
+    nearby_minutes = {"minute_devices": encode_json(list_nearby_minutes(clicks))}
     link_ids = encode_json({click.link_id for click in clicks})
     with engine.begin() as connection:
         # An erased link has no counter, and its clicks are left out.
         locked_ids = set(connection.scalars(LOCK_COUNTERS, {"link_ids": link_ids}).all())
-        stored_clicks = connection.execute(SELECT_STORED_CLICKS, window).tuples().all()
+        stored_clicks = connection.execute(SELECT_STORED_CLICKS, nearby_minutes).tuples().all()
         new_clicks = drop_duplicates(
             (click for click in clicks if click.link_id in locked_ids), stored_clicks
         )

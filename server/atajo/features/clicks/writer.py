@@ -5,8 +5,10 @@ import time
 from collections.abc import Sequence
 from threading import Event, Thread
 
-from sqlalchemy import Engine, exc
+import psycopg
+from sqlalchemy import Engine, event, exc
 
+from atajo.core.database import create_database_engine
 from atajo.core.metrics import click_write_delay, dropped_click_count, stored_click_count
 from atajo.features.clicks.buffer import ClickBuffer
 from atajo.features.clicks.storage import store_clicks
@@ -18,10 +20,25 @@ logger = logging.getLogger(__name__)
 WRITE_INTERVAL_SECONDS = 0.05
 RETRY_INTERVAL_SECONDS = 1.0
 SHUTDOWN_TIMEOUT_SECONDS = 15.0
+IDLE_TRANSACTION_TIMEOUT_MILLISECONDS = 10_000
 MAX_BATCH_SIZE = 2000
 
 # Errors that a click's own values cause. Any other error is retried.
 INVALID_CLICK_ERRORS = (exc.DataError, exc.IntegrityError)
+
+
+def create_writer_engine(database_url: str) -> Engine:
+    engine = create_database_engine(database_url, pool_size=1, prepare_threshold=1)
+    event.listen(engine, "connect", limit_idle_transactions)
+    return engine
+
+
+def limit_idle_transactions(connection: psycopg.Connection, _pool_entry: object) -> None:
+    """If this machine vanishes during a batch, PostgreSQL frees its counters for other writers."""
+    connection.execute(
+        f"SET idle_in_transaction_session_timeout = {IDLE_TRANSACTION_TIMEOUT_MILLISECONDS}"
+    )
+    connection.commit()
 
 
 class ClickWriter:

@@ -5,9 +5,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from atajo.context import AppContext
-from atajo.core.database import create_database_engine
 from atajo.features.clicks.buffer import ClickBuffer
-from atajo.features.clicks.writer import ClickWriter
+from atajo.features.clicks.writer import ClickWriter, create_writer_engine
 from atajo.features.redirects.cache import RedirectCache
 from atajo.features.redirects.listener import ChangeListener
 from atajo.features.redirects.loader import TargetLoader
@@ -23,9 +22,7 @@ class RedirectRuntime:
         self.loader = TargetLoader(context, self.cache)
         self.listener = ChangeListener(context, self.cache)
         self.click_buffer = ClickBuffer(settings.click_buffer_size)
-        self.writer_engine = create_database_engine(
-            settings.database_url, pool_size=1, prepare_threshold=1
-        )
+        self.writer_engine = create_writer_engine(settings.database_url)
 
     @asynccontextmanager
     async def run_tasks(self) -> AsyncIterator[None]:

@@ -1,10 +1,14 @@
 import pytest
 from prometheus_client import REGISTRY
 from sqlalchemy.exc import OperationalError
+from sqlmodel import select
 
 from atajo.core.database import create_database_engine
+from atajo.features.clicks import writer as writer_module
 from atajo.features.clicks.buffer import ClickBuffer
-from atajo.features.clicks.writer import MAX_BATCH_SIZE, ClickWriter
+from atajo.features.clicks.storage import store_clicks
+from atajo.features.clicks.writer import MAX_BATCH_SIZE, ClickWriter, create_writer_engine
+from atajo.models.link import LinkCounter
 from dev.processes import find_free_port
 from tests.click_helpers import build_click, count_clicks
 from tests.factories import create_link
@@ -80,3 +84,14 @@ def test_report_overflow_counts_each_click_once(engine, link):
     writer.report_overflow()
 
     assert get_dropped_total() - initial_total == 3
+
+
+def test_abandoned_writer_transaction_releases_its_locks(database_url, engine, link, monkeypatch):
+    monkeypatch.setattr(writer_module, "IDLE_TRANSACTION_TIMEOUT_MILLISECONDS", 100)
+    abandoned_connection = create_writer_engine(database_url).connect()
+    abandoned_connection.execute(select(LinkCounter).with_for_update())
+
+    stored_count = store_clicks(engine, [build_click(link)])
+    abandoned_connection.invalidate()
+
+    assert stored_count == 1

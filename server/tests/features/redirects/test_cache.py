@@ -38,3 +38,20 @@ def test_store_targets_discards_a_read_that_overlapped_an_eviction(cache, evict)
     cache.store_targets({"/c": TARGET}, read_generation)
 
     assert cache.get_target("/c") is None
+
+
+def test_storing_a_cached_link_again_discards_nothing(cache):
+    cache.store_targets({"/b": TARGET}, cache.generation)
+
+    assert set(cache.targets) == {"/a", "/b"}
+
+
+@pytest.mark.parametrize(
+    "evict", [RedirectCache.evict_all_links, lambda cache: cache.evict_link("/a")]
+)
+def test_eviction_frees_capacity(cache, evict):
+    evict(cache)
+
+    cache.store_targets({"/b": TARGET, "/c": TARGET}, cache.generation)
+
+    assert set(cache.targets) == {"/b", "/c"}
