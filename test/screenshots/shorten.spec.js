@@ -12,7 +12,7 @@ async function submitLink({ app, t }, slug) {
   await app.getByRole('button', { name: t('links.shorten'), exact: true }).click();
 }
 
-test('Shorten with recent links', async ({ app, page, demoMember, t, capture }) => {
+test('Shorten with recent links', async ({ app, demoMember, t, capture }) => {
   await app.open({ member: demoMember });
   await expect(app.getByRole('link').first()).toBeVisible();
   await capture('shorten');
@@ -20,19 +20,27 @@ test('Shorten with recent links', async ({ app, page, demoMember, t, capture }) 
   await submitLink({ app, t }, 'menu');
   await expect(app.getByText(t('errors.slug_taken'))).toBeVisible();
   await capture('shorten-name-taken');
+});
 
+test('Shorten with more options', async ({ app, demoMember, t, capture }) => {
+  await app.open({ member: demoMember });
+  await getField(app, t('links.longUrl')).fill(LONG_URL);
   await app.getByText(t('links.moreOptions')).click();
   await capture('shorten-options');
+
   await app.getByRole('switch', { name: t('links.expiry.label') }).click();
   await app.getByRole('button', { name: t('links.shorten'), exact: true }).scrollIntoViewIfNeeded();
   await capture('shorten-options-end');
+});
 
-  await app.getByText(t('links.moreOptions')).click();
+test('Shorten offline, and its domain picker', async ({ app, demoMember, t, capture }) => {
+  await app.open({ member: demoMember });
+  await expect(app.getByRole('link').first()).toBeVisible();
   await app.setOffline(true);
-  await app.getByText(t('common.offlineBanner')).scrollIntoViewIfNeeded();
   await capture('shorten-offline');
 
-  await page.getByText(demoMember.user.defaultDomain, { exact: true }).first().click();
+  const name = t('links.domain.current', { hostname: demoMember.user.defaultDomain });
+  await app.getByRole('button', { name }).click();
   await expect(app.getByText(t('links.domain.title'))).toBeVisible();
   await capture('shorten-domains');
 });

@@ -2,10 +2,12 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme/tokens';
 import { useSettings } from '../../services/providers/SettingsProvider';
 
 /** Shows a member without links the ways to shorten that the form does not reveal. */
@@ -14,7 +16,7 @@ export function ShortcutTips() {
   const { settings } = useSettings();
   return (
     <>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" style={styles.title}>
         {t('links.tips.title')}
       </Text>
       <ListGroup>
@@ -27,3 +29,7 @@ export function ShortcutTips() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm },
+});

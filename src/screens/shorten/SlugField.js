@@ -49,6 +49,7 @@ export function SlugField({ domainChoice, ...props }) {
         placeholder={t('links.slugPlaceholder')}
         keyboardType="ascii-capable"
         isLtr
+        isLeftAligned
         leading={!isRtl && domainButton}
         trailing={isRtl && domainButton}
         {...props}
