@@ -7,7 +7,7 @@ from sqlmodel import Session, col, delete, select
 from atajo.core.errors import InvalidInputError
 from atajo.core.pagination import Keyset, Page, PageRequest, select_page
 from atajo.features.moderation.schemas import BlockResponse
-from atajo.features.posts.service import get_public_user
+from atajo.features.posts.service import get_public_user, get_user_by_username
 from atajo.models.moderation import UserBlock
 from atajo.models.user import User
 
@@ -28,10 +28,11 @@ def block_user(session: Session, user: User, username: str) -> None:
 
 
 def unblock_user(session: Session, user: User, username: str) -> None:
-    blocked_ids = select(User.id).where(User.username == username.lower())
+    """A suspended user can be unblocked too, so this does not use `get_public_user`."""
+    blocked_user = get_user_by_username(session, username)
     session.exec(
         delete(UserBlock).where(
-            col(UserBlock.user_id) == user.id, col(UserBlock.blocked_user_id).in_(blocked_ids)
+            col(UserBlock.user_id) == user.id, col(UserBlock.blocked_user_id) == blocked_user.id
         )
     )
     session.commit()

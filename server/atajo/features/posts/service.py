@@ -53,11 +53,22 @@ def get_post_row(session: Session, post_id: int) -> PostRow:
     return row
 
 
-def get_public_user(session: Session, username: str) -> User:
+def get_user_by_username(session: Session, username: str) -> User:
     user = session.exec(select(User).where(User.username == username.lower())).first()
-    if user is None or user.deletion_requested_at or user.suspended_at:
-        raise NotFoundError("user_not_found", "No user has this username.")
+    if user is None:
+        raise create_user_not_found_error()
     return user
+
+
+def get_public_user(session: Session, username: str) -> User:
+    user = get_user_by_username(session, username)
+    if user.deletion_requested_at or user.suspended_at:
+        raise create_user_not_found_error()
+    return user
+
+
+def create_user_not_found_error() -> NotFoundError:
+    return NotFoundError("user_not_found", "No user has this username.")
 
 
 def select_visible_posts(viewer: User | None) -> Select[PostRow]:

@@ -1,5 +1,6 @@
 import pytest
 
+from atajo.core.clock import get_current_time
 from tests.factories import create_auth_headers, create_user
 from tests.features.posts.factories import create_post, get_item_ids
 
@@ -77,5 +78,12 @@ def test_block_refuses_own_username(member_client, member):
     assert response.json()["code"] == "cannot_block_self"
 
 
-def test_block_answers_404_for_unknown_username(member_client):
-    assert member_client.put("/api/me/blocks/nobody").status_code == 404
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+def test_unknown_username_answers_404(member_client, method):
+    assert member_client.request(method, "/api/me/blocks/nobody").status_code == 404
+
+
+def test_unblock_accepts_suspended_user(member_client, session):
+    create_user(session, username="troll", suspended_at=get_current_time())
+
+    assert member_client.delete("/api/me/blocks/troll").status_code == 204
