@@ -8,16 +8,21 @@ export const PROBE_INTERVAL_MS = 5000;
  * answers. Report the outcome of each call to `setServerReachable`.
  */
 export function createConnectivityMonitor(network) {
+  let isStarted = false;
   let hasNetwork = true;
   let isServerReachable = true;
 
   function setServerReachable(isReachable) {
     isServerReachable = isReachable;
-    onlineManager.setOnline(hasNetwork && isServerReachable);
+    // A call can outlive its session, when the next session's monitor has taken over.
+    if (isStarted) {
+      onlineManager.setOnline(hasNetwork && isServerReachable);
+    }
   }
 
   /** Calls `probeServer` at intervals while the server is unreachable. Returns a stop function. */
   function start(probeServer) {
+    isStarted = true;
     setServerReachable(true);
     const unsubscribe = network.subscribe((isConnected) => {
       if (isConnected !== hasNetwork) {
@@ -32,6 +37,7 @@ export function createConnectivityMonitor(network) {
     }, PROBE_INTERVAL_MS);
 
     return function stop() {
+      isStarted = false;
       unsubscribe();
       clearInterval(timer);
     };

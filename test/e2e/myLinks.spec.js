@@ -1,0 +1,85 @@
+import { devices } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+
+const BANNER = 'Offline — showing saved links';
+const VISITOR_USER_AGENT = devices['iPhone 15'].userAgent;
+
+function getCards(app) {
+  return app.getByRole('button', { name: /, \d+ clicks?, / });
+}
+
+async function openWithSavedLink({ app, page, member }) {
+  await member.createLink({ title: 'Autumn menu' });
+  await app.open({ member, route: 'MyLinks' });
+  await page.waitForFunction(() => localStorage.getItem('savedQueries')?.includes('Autumn menu'));
+}
+
+test('acceptance check 9: saved cards and the banner show in airplane mode', async ({
+  app,
+  page,
+  member,
+}) => {
+  await openWithSavedLink({ app, page, member });
+  await app.setOffline(true);
+
+  await app.restart();
+  await app.getByRole('tab', { name: 'My links' }).click();
+
+  await expect(app.getByText(BANNER)).toBeVisible();
+  await expect(getCards(app)).toContainText(['Autumn menu']);
+});
+
+test('the app recovers by itself when the server answers again', async ({ app, page, member }) => {
+  await openWithSavedLink({ app, page, member });
+  await page.route('**/api/**', (route) => route.abort());
+  await app.restart();
+  await app.navigate('MyLinks');
+  await expect(app.getByText(BANNER)).toBeVisible();
+  await member.createLink({ title: 'Made elsewhere' });
+
+  await page.unroute('**/api/**');
+
+  await expect(app.getByText('Made elsewhere')).toBeVisible();
+});
+
+test('opening a short link in a browser raises the count on its card', async ({
+  app,
+  member,
+  request,
+}) => {
+  const { shortUrl } = await member.createLink({ title: 'Autumn menu' });
+  await app.open({ member, route: 'MyLinks' });
+  await expect(getCards(app)).toHaveAccessibleName(/, 0 clicks, /);
+
+  await request.get(shortUrl, { maxRedirects: 0, headers: { 'User-Agent': VISITOR_USER_AGENT } });
+
+  await expect(async () => {
+    await app.navigate('Explore');
+    await app.navigate('MyLinks');
+    await expect(getCards(app)).toHaveAccessibleName(/, 1 click, /, { timeout: 2000 });
+  }).toPass();
+});
+
+test('a search shows only the matching links', async ({ app, member }) => {
+  await member.createLink({ title: 'Autumn menu' });
+  await member.createLink({ title: '50% off' });
+  await app.open({ member, route: 'MyLinks' });
+  await expect(getCards(app)).toHaveCount(2);
+
+  await app.getByRole('searchbox').fill('%');
+
+  await expect(getCards(app)).toHaveText([/50% off/]);
+});
+
+test('a tag shows only its links', async ({ app, member }) => {
+  await member.createLink({ title: 'Autumn menu', tags: ['print'] });
+  await member.createLink({ title: 'Gift cards' });
+  await app.open({ member, route: 'MyLinks' });
+
+  await app.getByRole('button', { name: 'Sort and filter' }).click();
+  await app.getByRole('checkbox', { name: 'print' }).click();
+  await app.getByRole('button', { name: 'Done' }).click();
+
+  await expect(getCards(app)).toHaveText([/Autumn menu/]);
+});
