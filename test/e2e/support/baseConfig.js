@@ -26,7 +26,11 @@ export const baseConfig = {
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Emulating a GPU is slower than drawing without one. No host name resolves.
+      args: ['--disable-gpu', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Guayaquil',

@@ -16,6 +16,8 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'document-title'];
 // Messages from the browser and from libraries, which our code cannot prevent.
 const IGNORED_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
+  // The development bundle looks for Metro.
+  /^WebSocket connection to '.*\/(hot|message)' failed/,
   /^props\.pointerEvents is deprecated/,
   /^"shadow\*" style props are deprecated/,
   /Reduced motion setting is enabled/,
@@ -49,6 +51,16 @@ async function waitUntilStable(page) {
 }
 
 export const test = baseTest.extend({
+  // Thumbnails have the address of the short link host, which does not exist.
+  page: async ({ page, server }, provide) => {
+    await page.route(`${process.env.SHORT_BASE_URL}/app/thumbnails/*`, async (route) => {
+      const { pathname } = new URL(route.request().url());
+      await route.fulfill({ response: await route.fetch({ url: server.url + pathname }) });
+    });
+    await provide(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   /** The seeded account. Tests share it, so a test that changes data uses `member`. */
   demoMember: [
     async ({ playwright }, provide) =>
