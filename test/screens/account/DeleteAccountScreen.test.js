@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { OFFLINE } from '../../support/apiStub';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
@@ -30,7 +30,7 @@ test('a confirmed deletion signs out with a notice', async () => {
   await user.press(screen.getByRole('button', { name: 'Delete my account' }));
 
   await screen.findByText('Your account is being deleted');
-  await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
+  expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
 });
 
 test('a failed deletion keeps the member signed in', async () => {

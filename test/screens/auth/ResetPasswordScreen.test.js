@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { OFFLINE, refuse } from '../../support/apiStub';
 import { buildUser } from '../../support/factories';
-import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { getRequestBodies, submitForm } from '../accountForms';
 
 const EMAIL = 'ana@example.com';
@@ -24,7 +24,7 @@ test('the code and a new password sign the member in', async () => {
 
   await submitForm(user, NEW_PASSWORD_FIELDS, 'Save and sign in');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Shorten'));
+  expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
   expect(getRequestBodies(api, 'POST /auth/password-reset/confirm')).toEqual([
     { email: EMAIL, code: '123456', password: 'battery staple' },
   ]);

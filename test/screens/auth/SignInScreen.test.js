@@ -32,7 +32,7 @@ describe('with a password', () => {
 
     await submitCredentials(user);
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('Shorten'));
+    expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
   });
 
   test('an unknown address signs up in the language of the app', async () => {
@@ -114,7 +114,7 @@ describe('with a provider', () => {
 
     await pressProvider(user, 'Apple');
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('Shorten'));
+    expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
     expect(getRequestBodies(api, 'POST /auth/platform')).toEqual([
       {
         provider: 'apple',

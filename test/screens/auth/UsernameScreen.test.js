@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { refuse } from '../../support/apiStub';
 import { buildUser } from '../../support/factories';
-import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { submitForm } from '../accountForms';
 
 function renderUsername(reply) {
@@ -21,7 +21,7 @@ test('a saved username opens Shorten', async () => {
 
   await submitForm(user, { Username: 'ana' }, 'Continue');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('Shorten'));
+  expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
 });
 
 test('a taken username says so', async () => {
