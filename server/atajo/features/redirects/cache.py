@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from atajo.features.redirects.targets import RedirectTarget
 
 # The measured size of an entry without its URLs: key, tuple and dictionary slot.
-ENTRY_OVERHEAD_BYTES = 330
+ENTRY_OVERHEAD_BYTES = 350
 
 
 def estimate_entry_size(target: RedirectTarget) -> int:
