@@ -45,27 +45,6 @@ test('falls back to UTC if the server lacks the time zone', async () => {
   expect(await findRangeClicks('3 clicks')).toBeOnTheScreen();
 });
 
-test('a new click appears after one poll', async () => {
-  const { api } = await renderLinkDetail();
-  await findRangeClicks('3 clicks');
-  api.stub('GET /links/:id', { ...LINK, clicks: 4 });
-  api.stub(STATISTICS_ROUTE, buildStatistics({ clickCount: 4 }));
-
-  await waitForPoll();
-
-  expect(await findRangeClicks('4 clicks')).toBeOnTheScreen();
-});
-
-test('an unchanged count reloads no statistics', async () => {
-  const { api } = await renderLinkDetail();
-  await findRangeClicks('3 clicks');
-
-  await waitForPoll();
-
-  expect(api.getRequests('GET /links/:id')).toHaveLength(2);
-  expect(api.getRequests(STATISTICS_ROUTE)).toHaveLength(1);
-});
-
 test('the link is usable while its statistics load', async () => {
   await renderLinkDetail({ api: { [STATISTICS_ROUTE]: NO_REPLY } });
 
@@ -85,27 +64,6 @@ test('Retry loads statistics that failed', async () => {
   expect(await findRangeClicks('3 clicks')).toBeOnTheScreen();
 });
 
-test('loaded statistics stay under the offline banner', async () => {
-  const { api } = await renderLinkDetail();
-  await findRangeClicks('3 clicks');
-  api.setOffline(true);
-
-  await waitForPoll();
-
-  expect(await screen.findByText('Offline — showing saved links')).toBeOnTheScreen();
-  expect(await findRangeClicks('3 clicks')).toBeOnTheScreen();
-});
-
-test('a link deleted on another device is reported as missing', async () => {
-  const { api } = await renderLinkDetail();
-  await findRangeClicks('3 clicks');
-  api.stub('GET /links/:id', refuse(404, 'link_not_found'));
-
-  await waitForPoll();
-
-  expect(await screen.findByText('This link no longer exists.')).toBeOnTheScreen();
-});
-
 test.each([
   [{ unavailableReason: 'paused' }, /paused\. Visitors see a page/],
   [{ unavailableReason: 'paused', fallbackUrl: 'https://cafe.example/' }, /go to cafe\.example/],
@@ -118,4 +76,55 @@ test.each([
   await renderLinkDetail({ link });
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+});
+
+describe('while polling', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  test('a new click appears after one poll', async () => {
+    const { api } = await renderLinkDetail();
+    await findRangeClicks('3 clicks');
+    api.stub('GET /links/:id', { ...LINK, clicks: 4 });
+    api.stub(STATISTICS_ROUTE, buildStatistics({ clickCount: 4 }));
+
+    await waitForPoll();
+
+    expect(await findRangeClicks('4 clicks')).toBeOnTheScreen();
+  });
+
+  test('an unchanged count reloads no statistics', async () => {
+    const { api } = await renderLinkDetail();
+    await findRangeClicks('3 clicks');
+
+    await waitForPoll();
+
+    expect(api.getRequests('GET /links/:id')).toHaveLength(2);
+    expect(api.getRequests(STATISTICS_ROUTE)).toHaveLength(1);
+  });
+
+  test('loaded statistics stay under the offline banner', async () => {
+    const { api } = await renderLinkDetail();
+    await findRangeClicks('3 clicks');
+    api.setOffline(true);
+
+    await waitForPoll();
+
+    expect(await screen.findByText('Offline — showing saved links')).toBeOnTheScreen();
+    expect(await findRangeClicks('3 clicks')).toBeOnTheScreen();
+  });
+
+  test('a link deleted on another device is reported as missing', async () => {
+    const { api } = await renderLinkDetail();
+    await findRangeClicks('3 clicks');
+    api.stub('GET /links/:id', refuse(404, 'link_not_found'));
+
+    await waitForPoll();
+
+    expect(await screen.findByText('This link no longer exists.')).toBeOnTheScreen();
+  });
 });

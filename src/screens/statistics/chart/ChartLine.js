@@ -6,9 +6,6 @@ import { LineChart } from 'react-native-gifted-charts';
 import { PLOT_HEIGHT, PLOT_INSET, SECTION_COUNT } from './chartScale';
 import { useTheme } from '../../../components/theme/ThemeProvider';
 
-// LineChart draws its top rule this far below its own top edge.
-const LINE_CHART_TOP_OFFSET = 10;
-
 /** The line, its fill and the rules. Memoized, because a drag renders the chart on every move. */
 export const ChartLine = memo(function ChartLine({ points, scale }) {
   const { colors } = useTheme();
@@ -22,7 +19,10 @@ export const ChartLine = memo(function ChartLine({ points, scale }) {
         height={PLOT_HEIGHT}
         spacing={scale.spacing}
         initialSpacing={PLOT_INSET}
-        endSpacing={0}
+        // LineChart adds a `spacing` after the last point, which would shift the mirrored line.
+        endSpacing={PLOT_INSET - scale.spacing}
+        rulesLength={scale.width}
+        xAxisLength={scale.width}
         maxValue={scale.maxTick}
         noOfSections={SECTION_COUNT}
         disableScroll
@@ -51,7 +51,7 @@ export const ChartLine = memo(function ChartLine({ points, scale }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    top: PLOT_INSET - LINE_CHART_TOP_OFFSET,
+    top: PLOT_INSET,
     start: 0,
     end: 0,
     pointerEvents: 'none',
