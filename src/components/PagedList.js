@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,25 @@ function NextPageStatus({ query }) {
   return null;
 }
 
+/**
+ * Returns the list's `onEndReached`. The list reports its end once, possibly during a refresh, so
+ * the next page is requested as soon as the query is idle.
+ */
+function useNextPageLoader(query, itemCount) {
+  const [itemCountAtEnd, setItemCountAtEnd] = useState(null);
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const shouldLoad =
+    itemCountAtEnd === itemCount && hasNextPage && !isFetching && !isFetchNextPageError;
+
+  useEffect(() => {
+    if (shouldLoad) {
+      fetchNextPage();
+    }
+  }, [shouldLoad, itemCountAtEnd, fetchNextPage]);
+
+  return () => setItemCountAtEnd(itemCount);
+}
+
 function getItemKey(item) {
   return String(item.id);
 }
@@ -47,6 +66,7 @@ export function PagedList({
   scrollResetKey,
   bottomInset = 0,
 }) {
+  const handleEndReached = useNextPageLoader(query, items?.length);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -59,13 +79,6 @@ export function PagedList({
     refreshControl: <PullToRefresh onRefresh={onRefresh} />,
   };
   const padding = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg + bottomInset };
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      // Without cancelRefetch: false, this would abort a refresh of the loaded pages.
-      query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
 
   if (!items?.length) {
     return (
@@ -86,7 +99,7 @@ export function PagedList({
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={2}
       // The default would keep a new first item above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

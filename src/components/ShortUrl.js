@@ -24,7 +24,7 @@ export function ShortUrl({
       <Text {...textProps} color="textSecondary" style={styles.host}>
         {host}
       </Text>
-      <Text {...textProps} color="textSecondary">
+      <Text variant={variant} isLtr color="textSecondary" style={styles.separator}>
         /
       </Text>
       <Text
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
   rtlRow: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   centered: { justifyContent: 'center' },
   host: { flexShrink: 1 },
+  separator: { flexShrink: 0 },
   slug: { flexShrink: 0, maxWidth: '82%' },
 });

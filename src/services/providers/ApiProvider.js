@@ -44,13 +44,13 @@ function useSavedQueries(queryClient, userId) {
     }
     let isActive = true;
     let unsubscribe;
-    const sessionStorage = {
+    const guardedStorage = {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
       // Writes are throttled, and one that is due after sign-out must not restore the cache.
       setItem: (key, value) => isActive && storage.setItem(key, value),
     };
-    const options = { queryClient, ...createPersistOptions(sessionStorage, userId) };
+    const options = { queryClient, ...createPersistOptions(guardedStorage, userId) };
     persistQueryClientRestore(options)
       .catch(crashReporter.recordError)
       .then(() => {

@@ -28,10 +28,7 @@ export function useLinks(filters) {
 }
 
 function getPreviewPollInterval({ state }) {
-  const intervalMs = PREVIEW_POLL_STEP_MS * (state.dataUpdateCount + 1);
-  return (
-    Boolean(state.data?.isPreviewPending) && Math.min(intervalMs, MAX_PREVIEW_POLL_INTERVAL_MS)
-  );
+  return Math.min(PREVIEW_POLL_STEP_MS * (state.dataUpdateCount + 1), MAX_PREVIEW_POLL_INTERVAL_MS);
 }
 
 /**
@@ -49,7 +46,8 @@ export function useLink(linkId, options) {
       return link;
     },
     initialData: () => findListedLink(queryClient, linkId),
-    refetchInterval: getPreviewPollInterval,
+    refetchInterval: (query) =>
+      query.state.data?.isPreviewPending ? getPreviewPollInterval(query) : false,
     ...options,
   });
 }
@@ -61,6 +59,8 @@ export function usePreviewPolling(link) {
   useLink(isPreviewPending ? id : null, {
     enabled: isPreviewPending,
     initialData: isPreviewPending ? link : undefined,
+    // Follows the listed copy, which a slow list reply can set back to pending.
+    refetchInterval: getPreviewPollInterval,
     notifyOnChangeProps: [],
   });
 }
@@ -116,7 +116,8 @@ export function useDeleteLink() {
     onSuccess: (_, linkId) => {
       removeListedLink(queryClient, linkId);
       invalidateLinkLists(queryClient);
-      queryClient.invalidateQueries({ queryKey: linkKeys.detail(linkId) });
+      // Not refetched now: Link detail is closing, and would show its 404 first.
+      queryClient.invalidateQueries({ queryKey: linkKeys.detail(linkId), refetchType: 'none' });
     },
   });
 }
