@@ -81,10 +81,7 @@ class Deployment:
 
 
 def create_client(base_url: str = "") -> httpx.Client:
-    limits = httpx.Limits(max_connections=None)
-    return httpx.Client(
-        base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, limits=limits, trust_env=False
-    )
+    return httpx.Client(base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False)
 
 
 @contextmanager

@@ -1,15 +1,12 @@
 """Events that no process should fail under, so these tests share one deployment."""
 
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
+from dev.faults.api_clients import list_links_concurrently
 from dev.faults.changes import CHANGES
 from dev.faults.deployment import DESTINATION_URL, run_deployment
 from dev.faults.traffic import build_visitor_headers, run_traffic
 from tests.waiting import wait_until
-
-API_CLIENT_COUNT = 256
 
 
 @pytest.fixture(scope="module")
@@ -47,10 +44,7 @@ def test_visitor_of_both_servers_counts_once(deployment, link):
 
 
 def test_concurrent_api_clients_and_visitors_all_succeed(deployment, link):
-    def list_links(_index):
-        return link.api.get("/links").status_code
+    with run_traffic(link.urls, visits_per_second=200) as traffic:
+        replies = list_links_concurrently(link.api, requests_per_client=2)
 
-    with run_traffic(link.urls, 200) as traffic, ThreadPoolExecutor(API_CLIENT_COUNT) as executor:
-        api_statuses = set(executor.map(list_links, range(2 * API_CLIENT_COUNT)))
-
-    assert (api_statuses, set(traffic.statuses)) == ({200}, {302})
+    assert ({reply.status for reply in replies}, set(traffic.statuses)) == ({200}, {302})
