@@ -1,7 +1,5 @@
 import COUNTRY_NAMES from './countryNames.json';
 
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.codePointAt(0);
-
 function getNames(language) {
   return COUNTRY_NAMES[language] ?? COUNTRY_NAMES.en;
 }
@@ -22,12 +20,6 @@ export function findLocaleCountry(languageTags) {
 /** Returns the name for an ISO 3166-1 alpha-2 `code`, or the code itself if it is unknown. */
 export function getCountryName(code, language) {
   return getNames(language)[code] ?? code;
-}
-
-export function getCountryFlag(code) {
-  return String.fromCodePoint(
-    ...[...code].map((letter) => letter.codePointAt(0) + REGIONAL_INDICATOR_OFFSET),
-  );
 }
 
 /**

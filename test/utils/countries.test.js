@@ -1,9 +1,4 @@
-import {
-  findLocaleCountry,
-  getCountryFlag,
-  getCountryName,
-  listCountries,
-} from '../../src/utils/countries';
+import { findLocaleCountry, getCountryName, listCountries } from '../../src/utils/countries';
 
 describe('getCountryName', () => {
   test.each([
@@ -18,10 +13,6 @@ describe('getCountryName', () => {
   test('falls back to an unknown code', () => {
     expect(getCountryName('QQ', 'en')).toBe('QQ');
   });
-});
-
-test('getCountryFlag returns the flag emoji', () => {
-  expect(getCountryFlag('EC')).toBe('🇪🇨');
 });
 
 test.each([

@@ -5,7 +5,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CountryFlag } from './CountryFlag';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -40,7 +39,6 @@ export function CountryField({ control }) {
         style={[styles.field, fieldState.invalid && styles.invalid]}
         onPress={() => navigation.navigate('Country', { selectedCountry: country })}
       >
-        {Boolean(country) && <CountryFlag code={country} />}
         <Text
           variant="heading"
           weight={400}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CountryFlag } from './CountryFlag';
 import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { Screen } from '../../components/Screen';
@@ -22,7 +21,6 @@ export function CountryScreen({ navigation, route }) {
   function renderCountry({ item: { code, name } }) {
     return (
       <OptionRow
-        leading={<CountryFlag code={code} />}
         label={name}
         isSelected={code === route.params?.selectedCountry}
         onPress={() => navigation.popTo('Business', { country: code })}
