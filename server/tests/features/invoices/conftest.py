@@ -12,7 +12,10 @@ from dev.fakes.certificates import get_signing_identity
 from tests.features.business.factories import create_business_request
 from tests.features.invoices.loopback_sri import LoopbackSri, serve_sri
 
-SRI_TIMEOUT_SECONDS = 1
+
+@pytest.fixture
+def sri_timeout_seconds():
+    return 30
 
 
 @pytest.fixture
@@ -21,10 +24,10 @@ def sri():
 
 
 @pytest.fixture
-def adapters(adapters, sri):
+def adapters(adapters, sri, sri_timeout_seconds):
     with (
         serve_sri(sri) as origin,
-        httpx.Client(timeout=SRI_TIMEOUT_SECONDS, trust_env=False) as http_client,
+        httpx.Client(timeout=sri_timeout_seconds, trust_env=False) as http_client,
     ):
         yield replace(
             adapters, sri_client=SoapSriClient(http_client, origin, get_signing_identity())

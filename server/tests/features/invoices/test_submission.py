@@ -38,6 +38,7 @@ def test_buyer_receives_submitted_xml_and_pdf(invoice, run_worker, session, memb
     assert files[f"factura-{NUMBER}.pdf"].startswith(b"%PDF")
 
 
+@pytest.mark.parametrize("sri_timeout_seconds", [1])
 @pytest.mark.parametrize("lost_part", ["request", "response"])
 def test_timeout_ends_in_one_submission(invoice, run_worker, business_request, sri, lost_part):
     sri.lost_part = lost_part
