@@ -23,6 +23,7 @@ export function VerifyButton({ domain }) {
   const getErrorMessage = useErrorMessage();
   const verifyDomain = useVerifyDomain();
   const isVerified = domain.status === 'verified';
+  const isMainAction = !(isVerified && domain.isRouted) && !domain.suggestedHostname;
 
   function announceResult({ checkFailure, isRouted, displayHostname }) {
     if (checkFailure || (isVerified && !isRouted)) {
@@ -54,7 +55,7 @@ export function VerifyButton({ domain }) {
       )}
       {verifyDomain.error && <FieldError message={getErrorMessage(verifyDomain.error)} />}
       <Button
-        variant={isVerified && domain.isRouted ? 'muted' : 'primary'}
+        variant={isMainAction ? 'primary' : 'muted'}
         label={t(getLabelKey(domain))}
         isLoading={verifyDomain.isPending}
         onPress={checkRecords}

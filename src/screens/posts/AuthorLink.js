@@ -8,15 +8,14 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 
 /** An avatar and username that open the user's profile. */
-export function AuthorLink({ username, style, ...props }) {
+export function AuthorLink({ username }) {
   const navigation = useNavigation();
   return (
     <Touchable
       role="link"
       aria-label={formatHandle(username)}
       onPress={() => navigation.navigate('Profile', { username })}
-      style={[styles.author, style]}
-      {...props}
+      style={styles.author}
     >
       <Avatar username={username} />
       <Text variant="heading" isLtr numberOfLines={1} style={styles.handle}>

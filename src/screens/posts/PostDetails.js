@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { removeScheme } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
 import { Card } from '../../components/Card';
 import { LinkActions } from '../../components/LinkActions';
-import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 
@@ -29,16 +29,18 @@ export function PostDetails({ post }) {
       <Card style={styles.postCard}>
         <View style={styles.byline}>
           <AuthorLink username={post.username} />
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.age}>
             {formatAge(post.publishedAt)}
           </Text>
         </View>
-        <PostPreview post={post} isLarge />
+        <PostPreview post={post} showsFullTitle />
       </Card>
       <LinkActions link={post} />
       <Card>
         <LabeledValue label={t('posts.post.shortLink')}>
-          <ShortUrl shortUrl={post.shortUrl} variant="subtitle" />
+          <Text variant="heading" isLtr selectable>
+            {removeScheme(post.shortUrl)}
+          </Text>
         </LabeledValue>
         <LabeledValue label={t('posts.post.destination')}>
           <Text isLtr selectable>
@@ -53,5 +55,6 @@ export function PostDetails({ post }) {
 const styles = StyleSheet.create({
   postCard: { gap: 6, padding: spacing.md, paddingTop: 6 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  age: { flexShrink: 0 },
   labeledValue: { gap: 2 },
 });

@@ -12,10 +12,8 @@ import { Touchable } from '../../components/Touchable';
 import { useUrlActions } from '../../components/useUrlActions';
 import { getDisplayHost } from '../../utils/displayUrl';
 
-const LARGE_THUMBNAIL_SIZE = 80;
-
 /** Opens the post's content through its short link, so that the click is counted. */
-export function PostPreview({ post, isLarge = false }) {
+export function PostPreview({ post, showsFullTitle = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useUrlActions();
@@ -27,9 +25,9 @@ export function PostPreview({ post, isLarge = false }) {
       onPress={() => openUrl(post.shortUrl)}
       style={styles.preview}
     >
-      <Thumbnail link={post} size={isLarge ? LARGE_THUMBNAIL_SIZE : undefined} />
+      <Thumbnail link={post} />
       <View style={styles.labels}>
-        <Text variant="heading" numberOfLines={isLarge ? undefined : 2}>
+        <Text variant="heading" numberOfLines={showsFullTitle ? undefined : 2}>
           {title}
         </Text>
         {/* The end of a host names the site, so a long one cannot pose as another. */}

@@ -46,6 +46,7 @@ export function useBlockUser() {
     mutationFn: (username) => blockUser(apiClient, username),
     onSuccess: (_, username) => {
       removeUserItems(queryClient, postKeys.explore, username);
+      queryClient.invalidateQueries({ queryKey: BLOCKS_KEY });
       queryClient.invalidateQueries({ queryKey: postKeys.explore });
       return queryClient.invalidateQueries({ queryKey: postKeys.profile(username) });
     },
