@@ -57,9 +57,9 @@ def parse_creation_date(text: str, is_day_first: bool | None) -> datetime:
 def parse_time(text: str, is_day_first: bool) -> datetime:
     # The shorteners export this form, which the standard library reads much faster.
     if ISO_TIME_PATTERN.fullmatch(text):
-        value = datetime.fromisoformat(text)
-        return value if value.tzinfo else value.replace(tzinfo=UTC)
-    value = parser.parse(
+        iso_time = datetime.fromisoformat(text)
+        return iso_time if iso_time.tzinfo else iso_time.replace(tzinfo=UTC)
+    value: datetime = parser.parse(
         ZONE_NAME_PATTERN.sub("", text), default=DEFAULT_TIME, dayfirst=is_day_first
     )
     return value
