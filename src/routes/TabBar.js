@@ -60,7 +60,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flex: 1,
+    // A long label widens its tab at the expense of the others.
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.tabBar,
     alignItems: 'center',
     gap: 2,

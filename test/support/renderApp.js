@@ -13,6 +13,11 @@ import { toNavigateArguments } from './routes';
 
 export const SESSION_TOKEN = 'session-token';
 
+// Toasts and their timers are kept in a module of their library, which outlives a render.
+afterEach(() => {
+  toast.dismiss();
+});
+
 function buildDefaultRoutes(member) {
   return {
     'GET /me': member,
@@ -37,8 +42,6 @@ export async function navigateTo(route) {
 }
 
 async function startApp(services, route) {
-  // Toasts are kept in a module of their library, which outlives a render.
-  toast.dismiss();
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) {
