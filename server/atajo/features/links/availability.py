@@ -3,7 +3,17 @@
 from enum import StrEnum
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, DateTime, any_, bindparam, case, exists, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    any_,
+    bindparam,
+    case,
+    exists,
+    false,
+    func,
+    literal_column,
+)
 from sqlmodel import col, select
 
 from atajo.core.clock import get_current_time
@@ -56,3 +66,7 @@ REASON_CONDITIONS = {
 UNAVAILABLE_REASON: ColumnElement[str | None] = case(
     *((condition, literal_column(f"'{reason}'")) for reason, condition in REASON_CONDITIONS.items())
 )
+
+# PostgreSQL expects `IS NULL` to match 0.5% of rows, and would then sort a whole table rather than
+# read one page from an index. It expects a coalesce() to match half of them.
+IS_AVAILABLE: ColumnElement[bool] = func.coalesce(UNAVAILABLE_REASON.is_(None), false())

@@ -7,7 +7,7 @@ from sqlmodel.sql.expression import Select
 from atajo.core.errors import NotFoundError
 from atajo.core.pagination import Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
-from atajo.features.links.availability import UNAVAILABLE_REASON, select_owner_column
+from atajo.features.links.availability import IS_AVAILABLE, select_owner_column
 from atajo.features.links.short_urls import build_short_url, get_display_domain
 from atajo.features.links.views import build_thumbnail_url
 from atajo.features.posts.schemas import PostResponse, ProfileResponse
@@ -19,7 +19,7 @@ PostRow = tuple[Link, str | None]
 
 # A subquery, not a join: the planner underestimates the row count and would scan all users.
 SELECT_POSTS = select(Link, select_owner_column(User.username)).where(
-    col(Link.published_at).is_not(None), UNAVAILABLE_REASON.is_(None)
+    col(Link.published_at).is_not(None), IS_AVAILABLE
 )
 KEYSET = Keyset(
     [Link.published_at, Link.id], tuple[datetime, int], lambda row: (row[0].published_at, row[0].id)
