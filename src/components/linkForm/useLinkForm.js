@@ -23,6 +23,10 @@ export function useLinkForm(defaultValues) {
     } else {
       showRefusal(error);
     }
+    // This scrolls to the field, which the expanded options may have pushed out of view.
+    if (error.details.field) {
+      form.setFocus(error.details.field);
+    }
   }
 
   return { form, showError };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DomainSheet } from './DomainSheet';
 import { Banner } from '../../components/Banner';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
@@ -12,7 +13,6 @@ import { useTheme } from '../../components/theme/ThemeProvider';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
-import { DomainSheet } from './DomainSheet';
 
 /** The domain picker and the custom name, which read left to right like the short URL. */
 export function SlugField({ domainChoice, ...props }) {

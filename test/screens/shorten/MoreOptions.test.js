@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuse } from '../../support/apiStub';
-import { buildPage } from '../../support/factories';
 import {
   fillField,
   getShortenButton,
@@ -9,6 +7,8 @@ import {
   renderShorten,
   submitUrl,
 } from './renderShorten';
+import { refuse } from '../../support/apiStub';
+import { buildPage } from '../../support/factories';
 
 function toggleOptions(user) {
   return user.press(screen.getByRole('button', { name: /More options/ }));

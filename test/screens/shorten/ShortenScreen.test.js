@@ -1,8 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
-import { buildLink, buildLinks, buildPage } from '../../support/factories';
-import { navigateTo } from '../../support/renderApp';
 import {
   fillField,
   getShortenButton,
@@ -11,6 +8,9 @@ import {
   SHORT_URL,
   submitUrl,
 } from './renderShorten';
+import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
+import { buildLink, buildLinks, buildPage } from '../../support/factories';
+import { navigateTo } from '../../support/renderApp';
 
 function getIdempotencyKeys(api) {
   return new Set(api.getRequests('POST /links').map(({ headers }) => headers['Idempotency-Key']));

@@ -1,7 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { OFFLINE, refuse } from '../../support/apiStub';
-import { navigateTo } from '../../support/renderApp';
 import {
   copyInOtherApp,
   fillField,
@@ -11,6 +9,8 @@ import {
   SHORT_URL,
   switchApps,
 } from './renderShorten';
+import { OFFLINE, refuse } from '../../support/apiStub';
+import { navigateTo } from '../../support/renderApp';
 
 const COPIED_URL = 'https://example.com/a';
 const PRIVATE_URL = 'https://example.com/reset?token=8f3a';
