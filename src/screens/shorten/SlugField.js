@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DomainSheet } from './DomainSheet';
 import { Banner } from '../../components/Banner';
@@ -14,12 +14,17 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
 
+// In a narrower window, or with larger text, the full placeholder would be clipped.
+const FULL_PLACEHOLDER_MIN_WIDTH = 380;
+
 /** The domain picker and the custom name, which read left to right like the short URL. */
 export function SlugField({ domainChoice, ...props }) {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
   const { user } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
   const { domain } = domainChoice;
   const hostname = domain?.displayHostname ?? user.defaultDomain;
 
@@ -46,7 +51,7 @@ export function SlugField({ domainChoice, ...props }) {
         name="slug"
         label={t('links.slug')}
         isLabelHidden
-        placeholder={t('links.slugPlaceholder')}
+        placeholder={isNarrow ? t('links.slugPlaceholderShort') : t('links.slugPlaceholder')}
         keyboardType="ascii-capable"
         isLtr
         isLeftAligned
