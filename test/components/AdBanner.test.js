@@ -13,6 +13,7 @@ async function renderResult({ api, ...options } = {}) {
   const link = buildLink();
   const app = await renderWithStore({
     route: 'Shorten',
+    settings: { clipboardAuto: false },
     api: { 'POST /links': link, 'GET /links/:id': link, ...api },
     ...options,
   });

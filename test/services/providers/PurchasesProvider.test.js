@@ -78,7 +78,7 @@ describe('an unfinished purchase', () => {
     await screen.findByText(UNVERIFIED_TEXT);
     recoverServer();
 
-    await act(() => jest.advanceTimersByTimeAsync(3 * 60 * 1000));
+    act(() => jest.advanceTimersByTime(3 * 60 * 1000));
 
     expect(await screen.findByText('Ads removed')).toBeOnTheScreen();
   });
