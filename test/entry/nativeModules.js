@@ -42,7 +42,7 @@ function createAsyncStorageModule() {
 }
 
 function installTurboModules() {
-  Object.assign(NativeModules, {
+  const modules = {
     ...Object.fromEntries(AD_MODULE_NAMES.map((name) => [name, createTurboModule()])),
     NativeRNFBTurboApp: createTurboModule({
       getConstants: () => ({ NATIVE_FIREBASE_APPS: [FIREBASE_APP], FIREBASE_RAW_JSON: '{}' }),
@@ -57,7 +57,9 @@ function installTurboModules() {
     RNCTimePicker: createTurboModule(),
     RNGoogleSignin: createTurboModule({ playServicesAvailable: async () => true }),
     RNViewShot: createTurboModule(),
-  });
+  };
+  // jest-expo defines some of these as getters, which an assignment cannot replace.
+  Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(modules));
 }
 
 function installExpoModules() {

@@ -2,12 +2,13 @@ import { Buffer } from 'node:buffer';
 
 import { screen } from '@testing-library/react-native';
 import { PNG } from 'pngjs';
-import { PixelRatio } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { QrImage } from '../../../src/screens/qr/QrImage';
 
 const STROKE_PATTERN = /M(\S+) (\S+) L(\S+)/g;
+// Decoding a full-size image is slow in Jest's sandbox; the end-to-end tests do that.
+const PIXELS_PER_MODULE = 3;
 
 /** Stands in for the native capture: paints the horizontal strokes that `viewRef` renders. */
 export async function captureRenderedQr(viewRef) {
@@ -15,7 +16,7 @@ export async function captureRenderedQr(viewRef) {
   const svg = image.findByType(Svg).props;
   const { d, stroke, strokeWidth } = image.findByType(Path).props;
   const [origin, , viewBoxSize] = svg.viewBox.split(' ').map(Number);
-  const pixelSize = Math.round(svg.width * PixelRatio.get());
+  const pixelSize = Math.round(viewBoxSize / strokeWidth) * PIXELS_PER_MODULE;
   const toPixels = (value) => Math.round(((value - origin) * pixelSize) / viewBoxSize);
 
   const png = new PNG({ width: pixelSize, height: pixelSize });
