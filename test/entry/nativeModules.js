@@ -71,6 +71,7 @@ function installExpoModules() {
       getAvailableItems: async () => [],
       getPendingTransactionsIOS: async () => [],
     },
+    ExpoMediaLibraryNext: { Album: class {}, Asset: class {}, Query: class {} },
     ExpoSecureStore: {
       getValueWithKeyAsync: async (key) => secrets.get(key) ?? null,
       setValueWithKeyAsync: async (value, key) => secrets.set(key, value),
