@@ -21,7 +21,7 @@ import { useIsOnline } from '../../services/api/connectivity';
 import { useLink } from '../../services/queries/links';
 import { useLinkStatistics } from '../../services/queries/statistics';
 
-export const POLL_INTERVAL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 
 function isLinkMissing({ error }) {
   return error?.code === 'link_not_found';

@@ -29,6 +29,7 @@ export function useLinkToggles(link) {
     return saveChanges({ isPaused }, message);
   }
 
-  const { isPublic } = { ...link, ...(isPending && variables) };
+  const pendingChanges = isPending ? variables : {};
+  const isPublic = pendingChanges.isPublic ?? link.isPublic;
   return { isPublic, setPublic, setPaused };
 }

@@ -13,7 +13,8 @@ const WEEK = { clickCount: 20, timeSeries: buildTimeSeries([1, 0, 12, 0, 0, 2, 5
 async function renderChart(statistics = WEEK) {
   await renderLinkDetail({ statistics });
   const chart = await screen.findByRole('slider');
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
+  // Asynchronous, because GestureDetector takes its new callbacks in a microtask.
+  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 616 } } }));
   return chart;
 }
 
@@ -34,7 +35,7 @@ test('the date axis runs from the first day to today', async () => {
 test('a touch shows the nearest day in a tooltip', async () => {
   await renderChart();
 
-  act(() => fireGestureHandler(getByGestureTestId('chartPan'), [{ state: State.BEGAN, x: 110 }]));
+  act(() => fireGestureHandler(getByGestureTestId('chartPan'), [{ state: State.BEGAN, x: 210 }]));
 
   expect(screen.getByText('12 clicks')).toBeOnTheScreen();
   expect(screen.getByText('Wed, Jan 6')).toBeOnTheScreen();
