@@ -1,19 +1,15 @@
-from datetime import timedelta
-
 from fastapi import APIRouter
 
 from atajo.core.pagination import Page
-from atajo.core.rate_limits import RateLimit, enforce_rate_limit
 from atajo.core.schemas import RowId
 from atajo.dependencies import ContextDep, SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
 from atajo.features.domains import service, verification
+from atajo.features.domains.limits import admit_dns_check
 from atajo.features.domains.schemas import DomainCreate, DomainResponse
 from atajo.features.domains.views import build_domain_response
 
 router = APIRouter(prefix="/domains", tags=["domains"])
-
-DNS_CHECK_LIMIT = RateLimit("DNS check", 30, timedelta(minutes=10))
 
 
 @router.get("")
@@ -30,9 +26,9 @@ def list_domains(
 def add_domain(
     request: DomainCreate, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> DomainResponse:
-    enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
-    domain = service.add_domain(session, user, request.hostname)
-    verification.update_routing(session, context, domain)
+    with admit_dns_check(session, context.settings, user):
+        domain = service.add_domain(session, user, request.hostname)
+        verification.update_routing(session, context, domain)
     return build_domain_response(context.settings, domain)
 
 
@@ -42,8 +38,8 @@ def verify_domain(
 ) -> DomainResponse:
     """A failed check is a 200 whose `checkFailure` names the cause."""
     domain = service.get_owned_domain(session, user, domain_id)
-    enforce_rate_limit(session, context.settings, DNS_CHECK_LIMIT, str(user.id))
-    verification.verify_domain(session, context, domain)
+    with admit_dns_check(session, context.settings, user):
+        verification.verify_domain(session, context, domain)
     return build_domain_response(context.settings, domain)
 
 

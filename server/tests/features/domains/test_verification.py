@@ -1,13 +1,16 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from threading import Event
 
 import pytest
 from sqlmodel import delete
 
 from atajo.core.clock import get_current_time
 from atajo.features.domains.jobs import recheck_due_domains
-from atajo.features.domains.router import DNS_CHECK_LIMIT
+from atajo.features.domains.limits import DNS_CHECK_LIMIT, MAX_CONCURRENT_CHECK_COUNT
 from atajo.models.domain import Domain, DomainStatus
 from tests.factories import create_user, create_verified_domain, save_row
+from tests.waiting import wait_until
 
 TXT_RECORD = ("_shortlink-verify.go.example.com", "TXT")
 SERVICE_RECORDS = {
@@ -118,6 +121,27 @@ def test_verify_is_rate_limited(member_client, pending_domain, time_machine):
         verify_domain(member_client, pending_domain)
 
     assert verify_domain(member_client, pending_domain).status_code == 429
+
+
+def test_verify_is_refused_while_slow_checks_fill_limit(
+    member_client, pending_domain, adapters, monkeypatch
+):
+    blocked_lookups, release_event = [], Event()
+
+    def resolve_slowly(hostname, record_type):
+        blocked_lookups.append(hostname)
+        release_event.wait(timeout=60)
+        return []
+
+    monkeypatch.setattr(adapters.dns_resolver, "resolve", resolve_slowly)
+    with ThreadPoolExecutor(MAX_CONCURRENT_CHECK_COUNT) as executor:
+        for _ in range(MAX_CONCURRENT_CHECK_COUNT):
+            executor.submit(verify_domain, member_client, pending_domain)
+        wait_until(lambda: len(blocked_lookups) == MAX_CONCURRENT_CHECK_COUNT)
+        response = verify_domain(member_client, pending_domain)
+        release_event.set()
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize(
