@@ -8,7 +8,7 @@ function Button({ disabled, onPress }) {
   const { BLACK, WHITE } = AppleAuthenticationButtonStyle;
   const buttonStyle = useColorScheme() === 'dark' ? WHITE : BLACK;
   return (
-    <View pointerEvents={disabled ? 'none' : 'auto'}>
+    <View style={disabled && styles.disabled}>
       <AppleAuthenticationButton
         buttonType={AppleAuthenticationButtonType.CONTINUE}
         buttonStyle={buttonStyle}
@@ -41,4 +41,7 @@ export const appleSignIn = {
   Button,
 };
 
-const styles = StyleSheet.create({ button: { height: 52, width: '100%' } });
+const styles = StyleSheet.create({
+  button: { height: 52, width: '100%' },
+  disabled: { pointerEvents: 'none' },
+});
