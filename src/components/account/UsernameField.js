@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../FormField';
 
-export function UsernameField({ form }) {
+export function UsernameField({ form, ...props }) {
   const { t } = useTranslation();
   return (
     <FormField
@@ -17,9 +17,9 @@ export function UsernameField({ form }) {
       autoComplete="off"
       autoCapitalize="none"
       autoCorrect={false}
-      autoFocus
       enterKeyHint="done"
       onSubmitEditing={form.submit}
+      {...props}
     />
   );
 }

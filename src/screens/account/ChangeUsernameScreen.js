@@ -33,7 +33,7 @@ export function ChangeUsernameScreen({ navigation }) {
         message={t('account.username.changeMessage')}
       />
       <Card>
-        <UsernameField form={form} />
+        <UsernameField form={form} autoFocus />
       </Card>
     </FormScreen>
   );

@@ -47,6 +47,7 @@ export function UsernameScreen() {
         />
       </HeroPanel>
       <Card>
+        {/* No autoFocus: on a small phone, the keyboard would push the address out of view. */}
         <UsernameField form={form} />
       </Card>
     </FormScreen>
