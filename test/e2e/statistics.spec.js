@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import { devices } from '@playwright/test';
 
 import { test as baseTest, expect } from './support/fixtures';
@@ -8,21 +5,17 @@ import { test as baseTest, expect } from './support/fixtures';
 const VISITOR_DEVICES = ['iPhone 15', 'Pixel 7', 'Desktop Firefox'];
 
 const test = baseTest.extend({
-  /** A link to a page on loopback, where Chromium resolves every name under `.localhost`. */
-  link: async ({ member }, provide) => {
-    const site = createServer((request, response) => response.end('Autumn menu'));
-    await once(site.listen(0, '127.0.0.1'), 'listening');
-    const longUrl = `http://cafe.localhost:${site.address().port}/autumn-menu`;
-    await provide(await member.createLink({ longUrl }));
-    site.close();
-  },
+  link: async ({ member }, provide) =>
+    provide(await member.createLink({ longUrl: 'https://cafe.example/autumn-menu' })),
 
   /** Opens `link` in a separate browser context that identifies as `deviceName`. */
   visitLink: ({ browser, link }, provide) =>
     provide(async (deviceName) => {
       const visitorPage = await browser.newPage({ userAgent: devices[deviceName].userAgent });
-      await visitorPage.goto(link.shortUrl);
-      await expect(visitorPage).toHaveURL(link.longUrl);
+      const destinationRequest = visitorPage.waitForRequest(link.longUrl);
+      // The test browser resolves no host name, so it stops at the request for the destination.
+      await expect(visitorPage.goto(link.shortUrl)).rejects.toThrow('ERR_NAME_NOT_RESOLVED');
+      await destinationRequest;
       await visitorPage.close();
     }),
 });
