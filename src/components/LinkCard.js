@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../services/i18n/useFormatters';
 import { usePreviewPolling } from '../services/queries/links';
-import { getDisplayHost, removeScheme } from '../utils/displayUrl';
+import { getLinkTitle, removeScheme } from '../utils/displayUrl';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -35,7 +35,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
   const { copyText, openUrl } = useUrlActions();
   usePreviewPolling(link);
 
-  const title = link.title ?? getDisplayHost(link.longUrl);
+  const title = getLinkTitle(link);
   const creationDate = formatRecentDate(link.createdAt);
   const status = getLinkStatus(link);
   const summaryParts = [

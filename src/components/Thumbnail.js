@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 
-import { getDisplayHost } from '../utils/displayUrl';
+import { getDisplayHost, getLinkTitle } from '../utils/displayUrl';
 import { LetterTile } from './LetterTile';
 import { useTheme } from './theme/ThemeProvider';
 import { radius, sizes } from './theme/tokens';
@@ -10,12 +10,16 @@ import { radius, sizes } from './theme/tokens';
 export function Thumbnail({ link, size = sizes.thumbnail }) {
   const { colors } = useTheme();
   const [failedUrl, setFailedUrl] = useState(null);
-  const { previewImageUrl, title, longUrl } = link;
+  const { previewImageUrl, longUrl } = link;
 
   if (!previewImageUrl || previewImageUrl === failedUrl) {
-    const host = getDisplayHost(longUrl);
     return (
-      <LetterTile text={title ?? host} seed={host} size={size} borderRadius={radius.control} />
+      <LetterTile
+        text={getLinkTitle(link)}
+        seed={getDisplayHost(longUrl)}
+        size={size}
+        borderRadius={radius.control}
+      />
     );
   }
   return (

@@ -9,6 +9,11 @@ export function getDisplayHost(url) {
     .replace(/^www\./i, '');
 }
 
+/** Returns the title of a link or post, or the host of its destination if it has none. */
+export function getLinkTitle({ title, longUrl }) {
+  return title ?? getDisplayHost(longUrl);
+}
+
 export function splitShortUrl(shortUrl) {
   const address = removeScheme(shortUrl);
   const slashIndex = address.lastIndexOf('/');

@@ -36,9 +36,12 @@ async function findSeriousViolations(page) {
 
 /** Waits until fonts and images have loaded and two consecutive frames are the same. */
 async function waitUntilStable(page) {
-  await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every((item) => item.complete),
-  );
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image on a covered screen would never load.
+    images.forEach((image) => image.setAttribute('loading', 'eager'));
+    return document.fonts.status === 'loaded' && images.every((image) => image.complete);
+  });
   let previousFrame = Buffer.alloc(0);
   await expect
     .poll(async () => {
