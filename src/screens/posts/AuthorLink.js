@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showToast } from '../../components/toasts';
 import { useBlockUser } from '../../services/queries/moderation';

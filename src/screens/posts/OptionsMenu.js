@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockSheet } from './BlockSheet';
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';

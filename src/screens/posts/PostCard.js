@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getLinkTitle } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
-import { getPostTitle } from './postLabels';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
 import { Card } from '../../components/Card';
@@ -21,7 +21,7 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const formatAge = useAgeFormatter();
-  const title = getPostTitle(post);
+  const title = getLinkTitle(post);
   const age = formatAge(post.publishedAt);
 
   function openDetails() {

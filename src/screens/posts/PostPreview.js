@@ -2,7 +2,6 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getPostTitle } from './postLabels';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/ThemeProvider';
@@ -10,14 +9,14 @@ import { radius, spacing } from '../../components/theme/tokens';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useUrlActions } from '../../components/useUrlActions';
-import { getDisplayHost } from '../../utils/displayUrl';
+import { getDisplayHost, getLinkTitle } from '../../utils/displayUrl';
 
 /** Opens the post's content through its short link, so that the click is counted. */
 export function PostPreview({ post, showsFullTitle = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useUrlActions();
-  const title = getPostTitle(post);
+  const title = getLinkTitle(post);
   return (
     <Touchable
       role="link"

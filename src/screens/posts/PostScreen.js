@@ -3,10 +3,10 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLinkTitle } from '../../utils/displayUrl';
 import { OptionsMenu } from './OptionsMenu';
 import { PostCardSkeleton } from './PostCardSkeleton';
 import { PostDetails } from './PostDetails';
-import { getPostTitle } from './postLabels';
 import { SignInPrompt } from './SignInPrompt';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -49,7 +49,7 @@ export function PostScreen({ navigation, route }) {
   const menuButton = (
     <IconButton
       icon={Ellipsis}
-      label={t('posts.card.options', { title: getPostTitle(post) })}
+      label={t('posts.card.options', { title: getLinkTitle(post) })}
       onPress={() => setIsMenuOpen(true)}
     />
   );

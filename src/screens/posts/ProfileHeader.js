@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { UnblockButton } from './UnblockButton';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';

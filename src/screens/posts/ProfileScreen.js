@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatHandle } from './formatHandle';
 import { OptionsMenu } from './OptionsMenu';
-import { formatHandle } from './postLabels';
 import { PostList } from './PostList';
 import { ProfileHeader } from './ProfileHeader';
 import { SignInPrompt } from './SignInPrompt';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockSheet } from './BlockSheet';
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';

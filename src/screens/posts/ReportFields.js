@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { FieldError } from '../../components/FieldError';
 import { FormField } from '../../components/FormField';
 import { ListGroup } from '../../components/ListGroup';

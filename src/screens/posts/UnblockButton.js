@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatHandle } from './postLabels';
+import { formatHandle } from './formatHandle';
 import { Button } from '../../components/Button';
 import { showErrorToast, showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';

@@ -1,0 +1,3 @@
+export function formatHandle(username) {
+  return `@${username}`;
+}
