@@ -1,9 +1,10 @@
-import { object, string } from 'yup';
+import { string } from 'yup';
+
+import { supportSchema } from './accountSchemas';
 
 /** Customers in this country receive tax invoices, which need their tax details. */
 export const INVOICE_COUNTRY = 'EC';
 export const MAX_INVOICE_TEXT_LENGTH = 300;
-export const MAX_MESSAGE_LENGTH = 5000;
 
 // The server also checks the province and the check digit.
 const TAX_ID_PATTERN = /^\d{10}(\d{3})?$/;
@@ -16,7 +17,8 @@ function defineInvoiceField(addRules) {
   });
 }
 
-export const businessRequestSchema = object({
+/** The support form's message, with a country and Ecuador's invoice details. */
+export const businessRequestSchema = supportSchema.shape({
   country: string().required('business.form.countryRequired'),
   taxId: defineInvoiceField((field) =>
     field
@@ -25,5 +27,4 @@ export const businessRequestSchema = object({
   ),
   legalName: defineInvoiceField((field) => field.required('business.form.legalNameRequired')),
   address: defineInvoiceField((field) => field.required('business.form.addressRequired')),
-  message: string().trim().required('business.form.messageRequired'),
 });

@@ -6,11 +6,7 @@ import { CountryField } from './CountryField';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
 import { ListRow } from '../../components/ListRow';
-import {
-  INVOICE_COUNTRY,
-  MAX_INVOICE_TEXT_LENGTH,
-  MAX_MESSAGE_LENGTH,
-} from '../../utils/businessRequestSchema';
+import { INVOICE_COUNTRY, MAX_INVOICE_TEXT_LENGTH } from '../../utils/businessRequestSchema';
 
 // A RUC's 13 digits, and the separators of a pasted one.
 const MAX_TAX_ID_LENGTH = 20;
@@ -73,7 +69,6 @@ export function RequestFields({ form, replyAddress }) {
           placeholder={t('business.form.messagePlaceholder')}
           hint={replyAddress && t('business.form.replyHint', { email: replyAddress })}
           multiline
-          maxLength={MAX_MESSAGE_LENGTH}
         />
       </Card>
       {country === INVOICE_COUNTRY && <InvoiceFields form={form} />}

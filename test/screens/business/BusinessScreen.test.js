@@ -89,7 +89,7 @@ describe('form', () => {
 
   test.each([
     ['en', 'Choose your country.'],
-    ['en-US', 'Write a message.'],
+    ['en-US', 'Write your message first'],
     ['en-EC', 'Enter the 10 digits of a cédula or the 13 of a RUC.'],
     ['en-EC', 'Enter the name for the invoice.'],
     ['en-EC', 'Enter the address for the invoice.'],
