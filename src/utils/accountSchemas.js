@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-export const MAX_MESSAGE_LENGTH = 5000;
+const MAX_MESSAGE_LENGTH = 5000;
 
 /** Counts code points, as the server does. */
 function countCharacters(text) {
