@@ -7,12 +7,12 @@ import { spacing } from '../../components/theme/tokens';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useUrlActions } from '../../components/useUrlActions';
-import { getDisplayHost } from '../../utils/displayUrl';
+import { getLinkTitle } from '../../utils/displayUrl';
 
 export function LinkSummary({ link }) {
   const { t } = useTranslation();
   const { openUrl } = useUrlActions();
-  const title = link.title ?? getDisplayHost(link.longUrl);
+  const title = getLinkTitle(link);
   return (
     <View style={styles.row}>
       <Touchable

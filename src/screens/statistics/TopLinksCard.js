@@ -11,13 +11,13 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../services/i18n/useFormatters';
-import { getDisplayHost, removeScheme } from '../../utils/displayUrl';
+import { getLinkTitle, removeScheme } from '../../utils/displayUrl';
 
 function TopLinkRow({ link, clickCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
-  const title = link.title ?? getDisplayHost(link.longUrl);
+  const title = getLinkTitle(link);
   const clicks = t('common.clickCount', { count: clickCount });
   return (
     <Touchable
