@@ -1,4 +1,6 @@
 import io
+import struct
+from contextlib import suppress
 from threading import BoundedSemaphore
 
 from PIL import Image, ImageOps
@@ -23,7 +25,8 @@ def create_thumbnail(content: bytes) -> bytes | None:
             if image.width * image.height > MAX_PIXEL_COUNT or min(image.size) < MIN_SIDE_PIXELS:
                 return None
             image.draft("RGB", THUMBNAIL_SIZE)
-            tile = ImageOps.fit(ImageOps.exif_transpose(image).convert("RGBA"), THUMBNAIL_SIZE)
+            apply_exif_orientation(image)
+            tile = ImageOps.fit(image.convert("RGBA"), THUMBNAIL_SIZE)
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError):
         return None
     # Icons are often dark on transparent, which would vanish in the dark theme.
@@ -31,3 +34,9 @@ def create_thumbnail(content: bytes) -> bytes | None:
     output = io.BytesIO()
     opaque_tile.convert("RGB").save(output, "WEBP", quality=80)
     return output.getvalue()
+
+
+def apply_exif_orientation(image: Image.Image) -> None:
+    """Pillow rotates `image` and then rewrites its EXIF, which fails on a tag of the wrong type."""
+    with suppress(TypeError, AttributeError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)

@@ -1,9 +1,26 @@
+import io
+import struct
+
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from PIL import Image, TiffTags
+from PIL.ExifTags import Base as ExifTag
 
 from atajo.features.previews.thumbnails import IMAGE_FORMATS, THUMBNAIL_SIZE, create_thumbnail
 from tests.features.previews.images import create_image, open_image
+
+
+def create_inverted_photo(extra_tag, tag_type, value):
+    """Return a JPEG with a white left half, whose EXIF asks for a rotation by 180 degrees."""
+    entries = [(ExifTag.Orientation, TiffTags.SHORT, b"\3"), (extra_tag, tag_type, value)]
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries))
+    exif += b"".join(struct.pack("<HHI4s", tag, kind, 1, data) for tag, kind, data in entries)
+    image = Image.new("RGB", (64, 64))
+    image.paste("white", (0, 0, 32, 64))
+    output = io.BytesIO()
+    image.save(output, "JPEG", exif=exif + bytes(4))
+    return output.getvalue()
 
 
 @pytest.mark.parametrize("image_format", IMAGE_FORMATS)
@@ -43,3 +60,19 @@ def test_create_thumbnail_returns_webp_or_none_for_corrupt_header(image_format, 
     thumbnail = create_thumbnail(bytes(content))
 
     assert thumbnail is None or open_image(thumbnail).format == "WEBP"
+
+
+@pytest.mark.parametrize(
+    ("tag", "tag_type", "value"),
+    [
+        (ExifTag.ResolutionUnit, TiffTags.SHORT, b"\2"),
+        (ExifTag.ResolutionUnit, TiffTags.ASCII, b"2"),
+        (ExifTag.XResolution, TiffTags.ASCII, b"7"),
+        (ExifTag.YCbCrPositioning, TiffTags.LONG, b"\xff\xff\xff\xff"),
+    ],
+    ids=["valid", "text for integer", "text for rational", "integer out of range"],
+)
+def test_create_thumbnail_applies_orientation_beside_any_exif_tag(tag, tag_type, value):
+    thumbnail = open_image(create_thumbnail(create_inverted_photo(tag, tag_type, value)))
+
+    assert thumbnail.getpixel((0, 0)) == pytest.approx((0, 0, 0), abs=8)
