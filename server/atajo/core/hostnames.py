@@ -18,7 +18,7 @@ def normalize_hostname(text: str) -> str | None:
     """Return the canonical form of a dotted name or an IP address, or None if it is neither."""
     try:
         if text.startswith("[") and text.endswith("]") and "%" not in text:
-            return ipaddress.IPv6Address(text[1:-1]).compressed
+            return format_ip_address(ipaddress.IPv6Address(text[1:-1]))
         labels = idna.uts46_remap(unquote(text), std3_rules=False).removesuffix(".").split(".")
         if NUMERIC_LABEL_PATTERN.fullmatch(labels[-1]):
             return str(ipaddress.IPv4Address(".".join(labels)))
@@ -28,6 +28,13 @@ def normalize_hostname(text: str) -> str | None:
     hostname = ".".join(labels)
     is_valid = len(labels) > 1 and all(map(LABEL_PATTERN.fullmatch, labels))
     return hostname if is_valid and len(hostname) <= MAX_HOSTNAME_LENGTH else None
+
+
+def format_ip_address(address: ipaddress.IPv4Address | ipaddress.IPv6Address) -> str:
+    """An IPv4-mapped address becomes the IPv4 address, because both reach the same server."""
+    if isinstance(address, ipaddress.IPv6Address) and address.ipv4_mapped:
+        return address.ipv4_mapped.compressed
+    return address.compressed
 
 
 def is_ip_address(hostname: str) -> bool:

@@ -18,6 +18,8 @@ from atajo.core.hostnames import get_host_suffixes, is_ip_address, normalize_hos
         ("my_shop.example.com", "my_shop.example.com"),
         ("192.0.2.1", "192.0.2.1"),
         ("[2001:DB8:0:0::1]", "2001:db8::1"),
+        ("[::ffff:192.0.2.1]", "192.0.2.1"),
+        ("[::FFFF:c000:201]", "192.0.2.1"),
     ],
 )
 def test_normalize_hostname_returns_one_spelling(text, expected_hostname):

@@ -8,6 +8,7 @@ from contextlib import suppress
 from urllib.parse import urlsplit
 
 from atajo.core.errors import InvalidInputError
+from atajo.core.hostnames import format_ip_address
 from atajo.core.text_files import decode_text_file
 from atajo.core.urls import parse_web_address
 
@@ -23,7 +24,7 @@ Entry = tuple[int, str]
 def parse_host(text: str) -> str:
     """Accept a hostname, `*.hostname`, an IP address or a site's root URL."""
     with suppress(ValueError):
-        return ipaddress.ip_address(text).compressed
+        return format_ip_address(ipaddress.ip_address(text))
     address = parse_web_address(text.removeprefix("*."), "host")
     url = urlsplit(address.url)
     # One phishing page on a shared site must not stop every link to that site.

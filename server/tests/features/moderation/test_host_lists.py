@@ -13,6 +13,7 @@ EXPECTED_HOSTS = {"bad.example", "xn--bcher-kva.example"}
         ("*.bad.example", "bad.example"),
         ("https://bad.example/", "bad.example"),
         ("192.0.2.1", "192.0.2.1"),
+        ("::ffff:192.0.2.1", "192.0.2.1"),
         ("2001:DB8::1", "2001:db8::1"),
         ("[2001:db8::1]", "2001:db8::1"),
     ],
