@@ -106,6 +106,8 @@ def require_current_password(
     session: Session, settings: Settings, user: User, password: str
 ) -> None:
     enforce_rate_limit(session, settings, PASSWORD_ATTEMPTS, str(user.id))
+    # A reset may have replaced the password since `user` was read. The lock makes later ones wait.
+    session.refresh(user, with_for_update={"key_share": True})
     if user.password_hash and not verify_password(user.password_hash, password):
         raise InvalidInputError(
             "wrong_password", "currentPassword is wrong.", {"field": "currentPassword"}

@@ -1,4 +1,13 @@
+from uuid import uuid4
+
+import pytest
+
+from atajo.core.errors import InvalidInputError
 from atajo.features.auth.limits import PASSWORD_ATTEMPTS
+from atajo.features.auth.passwords import hash_password
+from atajo.features.users import service
+from atajo.features.users.schemas import PasswordUpdate
+from atajo.models.user import User
 from tests.accounts import EMAIL, NEW_PASSWORD, PASSWORD, get_error, list_queued_mail, log_in
 from tests.factories import create_auth_headers
 
@@ -65,3 +74,14 @@ def test_first_password_needs_no_current_password(member_client, session, member
     session.commit()
 
     assert change_password(member_client, "").json()["hasPassword"] is True
+
+
+def test_change_does_not_overwrite_a_concurrent_reset(context, session, settings, member):
+    request = PasswordUpdate(current_password=PASSWORD, new_password=NEW_PASSWORD)
+    with context.open_session() as request_session:
+        stale_member = request_session.get_one(User, member.id)
+        member.password_hash = hash_password("password from the reset")
+        session.commit()
+
+        with pytest.raises(InvalidInputError, match="currentPassword is wrong"):
+            service.change_password(request_session, settings, stale_member, uuid4(), request)
