@@ -46,3 +46,8 @@ class AdvisoryLock(IntEnum):
 def acquire_lock(connection: Connection, lock: AdvisoryLock) -> None:
     """Wait for a lock that all processes share, and hold it until the transaction ends."""
     connection.execute(select(func.pg_advisory_xact_lock(lock.value)))
+
+
+def acquire_key_lock(connection: Connection, key: str) -> None:
+    """Like `acquire_lock`, for the key of a row that may not exist yet."""
+    connection.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

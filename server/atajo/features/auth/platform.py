@@ -1,12 +1,13 @@
 """Sign-in with Apple or Google. An identity is its provider and subject, never its address."""
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col
 
 from atajo.adapters.container import Adapters
 from atajo.adapters.sign_in.id_tokens import create_token_error
 from atajo.adapters.sign_in.protocol import PlatformCredential, PlatformIdentity
 from atajo.core.clock import get_current_time
+from atajo.core.database import acquire_key_lock
 from atajo.core.errors import NotConfiguredError
 from atajo.core.i18n import Locale
 from atajo.core.settings import Settings
@@ -35,7 +36,7 @@ def sign_in_with_platform(
     if request.nonce:
         consume_nonce(session, request.nonce)
     # The lock serializes concurrent first sign-ins, which would each create an account.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(subject, 0))))
+    acquire_key_lock(session.connection(), subject)
     identity = session.get(Identity, (request.provider, subject))
     if identity is None:
         user = create_platform_user(session, settings, platform_identity, request.locale)

@@ -12,7 +12,7 @@ from atajo.core.clock import get_current_time
 from atajo.core.rate_limits import RateLimit, increment_usage
 from atajo.core.settings import Settings
 from atajo.features.destination_checks.service import check_destination, record_result
-from atajo.features.links.availability import UNAVAILABLE_REASON
+from atajo.features.links.availability import IS_AVAILABLE
 from atajo.jobs import Job, RetryPolicy, process_due_rows
 from atajo.models.link import Link, LinkCounter
 from atajo.models.preview import DestinationCheck
@@ -26,7 +26,7 @@ MAX_POSTPONEMENT = timedelta(hours=1)
 
 def select_eligible_links() -> SelectOfScalar[Link]:
     is_recent = col(LinkCounter.last_clicked_at) > get_current_time() - RECENT_CLICK_AGE
-    return select(Link).join(LinkCounter).where(is_recent, UNAVAILABLE_REASON.is_(None))
+    return select(Link).join(LinkCounter).where(is_recent, IS_AVAILABLE)
 
 
 def schedule_checks(context: AppContext) -> None:

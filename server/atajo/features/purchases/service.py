@@ -2,12 +2,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists
-from sqlmodel import Session, col, func, select, update
+from sqlmodel import Session, col, select, update
 
 from atajo.adapters.container import Adapters
 from atajo.adapters.stores.protocol import PurchaseState, StoreClient, create_invalid_purchase_error
 from atajo.context import AppContext
 from atajo.core.clock import get_current_time
+from atajo.core.database import acquire_key_lock
 from atajo.core.errors import ConflictError, InvalidInputError, NotConfiguredError
 from atajo.core.rate_limits import RateLimit, enforce_rate_limit
 from atajo.features.purchases.schemas import PurchaseVerification
@@ -39,7 +40,7 @@ def verify_purchase(
         raise InvalidInputError("purchase_refunded", "The purchase was refunded or cancelled.")
 
     # The row may not exist yet, so concurrent verifications of one purchase lock its ID instead.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(purchase.purchase_id, 0))))
+    acquire_key_lock(session.connection(), purchase.purchase_id)
     previous = session.get(Entitlement, (request.platform, purchase.purchase_id))
     affected_user_ids = {user.id, previous.user_id} if previous else {user.id}
     entitlement = Entitlement(
