@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLinkTitle } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
@@ -14,6 +13,7 @@ import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
+import { getLinkTitle } from '../../utils/displayUrl';
 
 /** Its empty area opens Link detail for the post's owner, and the Post screen for anyone else. */
 export const PostCard = memo(function PostCard({ post, onOpenMenu }) {

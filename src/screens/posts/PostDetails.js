@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { removeScheme } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
@@ -9,6 +8,7 @@ import { Card } from '../../components/Card';
 import { LinkActions } from '../../components/LinkActions';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
+import { removeScheme } from '../../utils/displayUrl';
 
 function LabeledValue({ label, children }) {
   return (

@@ -3,7 +3,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLinkTitle } from '../../utils/displayUrl';
 import { OptionsMenu } from './OptionsMenu';
 import { PostCardSkeleton } from './PostCardSkeleton';
 import { PostDetails } from './PostDetails';
@@ -14,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../services/providers/SessionProvider';
 import { usePost } from '../../services/queries/posts';
+import { getLinkTitle } from '../../utils/displayUrl';
 
 export function PostScreen({ navigation, route }) {
   const { t } = useTranslation();
