@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+
 import { AppState, Platform } from 'react-native';
 
 import { appState } from '../../../src/services/adapters/appState';

@@ -9,7 +9,7 @@ jest.mock('expo-camera', () => {
   const mockGetLenses = jest.fn();
   return {
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
-    CameraView: class extends Component {
+    CameraView: class MockCameraView extends Component {
       getAvailableLensesAsync = mockGetLenses;
       render() {
         return null;
