@@ -16,6 +16,7 @@ BAD_TEXTS = ["a\0b", "\ud800", "x" * 5000]
 BAD_VALUES = [*BAD_TEXTS, *([text] for text in BAD_TEXTS), 10**30, -1, 1e308, {}, None]
 BAD_IDS = ["%00", "%FF", "-1", "1.5", "9" * 30]
 BAD_CURSORS = ["\0", "é", "e30=", "WyJcdTAwMDAiLDFd", "Wzk5OTk5OTk5OTk5OTk5OTk5OTk5LDFd"]
+FORM_PATHS = ["/app/report", "/app/delete-account", "/app/delete-account/confirm"]
 # Values that pass validation, so that the one bad field reaches the code behind it.
 VALID_FIELDS = {
     "email": "someone@example.com",
@@ -141,11 +142,17 @@ def test_bad_page_address_is_refused(client, path):
     assert client.get(path).is_client_error
 
 
-@pytest.mark.parametrize(
-    "path", ["/app/report", "/app/delete-account", "/app/delete-account/confirm"]
-)
+@pytest.mark.parametrize("path", FORM_PATHS)
 @pytest.mark.parametrize("value", ["a\0b@example.com", "x" * 100_000], ids=["nul", "oversized"])
 def test_bad_form_is_refused(client, path, value):
     fields = dict.fromkeys(["email", "code", "url", "comment"], value)
 
     assert client.post(path, data=fields).is_client_error
+
+
+@pytest.mark.parametrize("path", FORM_PATHS)
+def test_form_with_lone_surrogate_is_refused(client, path):
+    parts = dict.fromkeys(["email", "url"], (None, "\ud800".encode("utf-7")))
+    headers = {"Content-Type": "multipart/form-data; boundary=x; charset=utf-7"}
+
+    assert client.post(path, files=parts, headers=headers).status_code == 422

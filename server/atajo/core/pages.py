@@ -37,7 +37,9 @@ def render_template(template_name: str, locale: Locale, **values: object) -> str
 def render_page(
     template_name: str, locale: Locale, status_code: int = 200, **values: object
 ) -> HTMLResponse:
-    return HTMLResponse(render_template(template_name, locale, **values), status_code, PAGE_HEADERS)
+    # A form echoes its input, and a multipart body can decode to a lone surrogate.
+    content = render_template(template_name, locale, **values).encode(errors="replace")
+    return HTMLResponse(content, status_code, PAGE_HEADERS)
 
 
 def render_notice(
