@@ -48,6 +48,9 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          // Siblings follow parents in the same block.
+          pathGroups: [{ pattern: './**', group: 'sibling', position: 'after' }],
+          distinctGroup: false,
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, ThemeProvider, useTheme } from './theme/ThemeProvider';
 import { palettes } from './theme/palettes';
+import { createThemedStyles, ThemeProvider, useTheme } from './theme/ThemeProvider';
 import { radius, sizes, spacing } from './theme/tokens';
 
 /** The content of a toast, which is dark in both color schemes. */

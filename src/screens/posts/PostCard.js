@@ -4,9 +4,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AuthorLink } from './AuthorLink';
-import { PostPreview } from './PostPreview';
-import { useAgeFormatter } from './useAgeFormatter';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -14,6 +11,9 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
 import { getLinkTitle } from '../../utils/displayUrl';
+import { AuthorLink } from './AuthorLink';
+import { PostPreview } from './PostPreview';
+import { useAgeFormatter } from './useAgeFormatter';
 
 /** Its empty area opens Link detail for the post's owner, and the Post screen for anyone else. */
 export const PostCard = memo(function PostCard({ post, onOpenMenu }) {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AuthorLink } from './AuthorLink';
-import { PostPreview } from './PostPreview';
-import { useAgeFormatter } from './useAgeFormatter';
 import { Card } from '../../components/Card';
 import { LinkActions } from '../../components/LinkActions';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { removeScheme } from '../../utils/displayUrl';
+import { AuthorLink } from './AuthorLink';
+import { PostPreview } from './PostPreview';
+import { useAgeFormatter } from './useAgeFormatter';
 
 function LabeledValue({ label, children }) {
   return (

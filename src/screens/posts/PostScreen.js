@@ -3,10 +3,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionsMenu } from './OptionsMenu';
-import { PostCardSkeleton } from './PostCardSkeleton';
-import { PostDetails } from './PostDetails';
-import { SignInPrompt } from './SignInPrompt';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
@@ -14,6 +10,10 @@ import { Screen } from '../../components/Screen';
 import { useSession } from '../../services/providers/SessionProvider';
 import { usePost } from '../../services/queries/posts';
 import { getLinkTitle } from '../../utils/displayUrl';
+import { OptionsMenu } from './OptionsMenu';
+import { PostCardSkeleton } from './PostCardSkeleton';
+import { PostDetails } from './PostDetails';
+import { SignInPrompt } from './SignInPrompt';
 
 export function PostScreen({ navigation, route }) {
   const { t } = useTranslation();
