@@ -15,7 +15,9 @@ def fill_tables(session, tables, user, link):
     connection = session.connection()
     for table in tables:
         if connection.execute(select(table)).first() is None:
-            columns = [column for column in table.columns if not column.identity]
+            columns = [
+                column for column in table.columns if not (column.identity or column.computed)
+            ]
             row = {column.name: build_value(connection, column, user, link) for column in columns}
             connection.execute(table.insert().values(row))
     session.commit()
