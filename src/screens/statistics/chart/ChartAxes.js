@@ -45,12 +45,12 @@ export function DateAxis({ pointCount, scale, getLabel }) {
 
   function getPosition(index) {
     if (index === 0) {
-      return { start: 0 };
+      return { left: 0 };
     }
     if (index === pointCount - 1) {
-      return { end: 0 };
+      return { right: 0 };
     }
-    return { start: scale.getX(index) - labelWidth, width: 2 * labelWidth, alignItems: 'center' };
+    return { left: scale.getX(index) - labelWidth, width: 2 * labelWidth, alignItems: 'center' };
   }
 
   return (
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   tick: { height: TICK_HEIGHT, justifyContent: 'center' },
-  dateAxis: { position: 'absolute', start: 0, end: 0, bottom: 0 },
+  dateAxis: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   dateLabel: { position: 'absolute', bottom: 0 },
 });

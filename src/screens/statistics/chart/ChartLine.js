@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     top: PLOT_INSET,
-    start: 0,
-    end: 0,
+    left: 0,
+    right: 0,
     pointerEvents: 'none',
   },
 });

@@ -10,14 +10,14 @@ const DOT_SIZE = 12;
 
 export function ChartDot({ x, y }) {
   const styles = useStyles();
-  return <View style={[styles.dot, { start: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />;
+  return <View style={[styles.dot, { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />;
 }
 
 /** A guide line at `x`, and above it a bubble that stays within `plotWidth`. */
 export function ChartTooltip({ x, plotWidth, title, caption }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const start = Math.max(0, Math.min(x - width / 2, plotWidth - width));
+  const left = Math.max(0, Math.min(x - width / 2, plotWidth - width));
   const textProps = {
     color: 'surface',
     align: 'center',
@@ -26,11 +26,11 @@ export function ChartTooltip({ x, plotWidth, title, caption }) {
   };
   return (
     <>
-      <View style={[styles.guide, { start: x - 0.5 }]} />
+      <View style={[styles.guide, { left: x - 0.5 }]} />
       <View style={styles.bubbleRow}>
         <View
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={[styles.bubble, { start }, width === 0 && styles.unmeasured]}
+          style={[styles.bubble, { left }, width === 0 && styles.unmeasured]}
         >
           <Text {...textProps} variant="caption" weight={600}>
             {title}
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: PLOT_INSET + PLOT_HEIGHT,
     backgroundColor: colors.textSecondary,
   },
-  bubbleRow: { position: 'absolute', bottom: '100%', start: 0, end: 0, alignItems: 'flex-start' },
+  bubbleRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, alignItems: 'flex-start' },
   bubble: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
