@@ -23,6 +23,16 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// The chart library starts timeouts that outlive its components. They would fire in the next file.
+const startTimeout = globalThis.setTimeout;
+const timeouts = [];
+globalThis.setTimeout = (...values) => {
+  const timeout = startTimeout(...values);
+  timeouts.push(timeout);
+  return timeout;
+};
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
+
 // Storage, animations and list measurements update state on timers that no test awaits.
 const IGNORED_MESSAGE_PATTERN = /not wrapped in act\(|not configured to support act\(/;
 let consoleMessages = [];

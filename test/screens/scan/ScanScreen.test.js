@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { WARNING_DURATION_MS } from '../../../src/screens/scan/useScanHandler';
 import { NO_REPLY } from '../../support/apiStub';
 import { buildLink } from '../../support/factories';
+import { installFakeTimers } from '../../support/fakeTimers';
 import { getCurrentRoute, navigateTo, renderApp } from '../../support/renderApp';
 
 const SCANNED_URL = 'https://example.com/poster';
@@ -100,7 +101,7 @@ describe('a code without a URL', () => {
 
   test('loses its warning after leaving the picture', async () => {
     const { scanFrames } = await startScanner();
-    jest.useFakeTimers();
+    installFakeTimers();
     await scanFrames(WIFI_CODE);
 
     act(() => jest.advanceTimersByTime(WARNING_DURATION_MS));

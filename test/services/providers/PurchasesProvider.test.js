@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPendingBilling } from '../../fakeBilling';
 import { NO_REPLY, refuse } from '../../support/apiStub';
+import { installFakeTimers } from '../../support/fakeTimers';
 import { BUY_LABEL, pressButton, renderWithStore, VERIFY_ROUTE } from '../../support/purchases';
 
 const UNFINISHED_PURCHASE = { unfinishedPurchaseToken: 'fake-unfinished' };
@@ -70,7 +71,7 @@ describe('an unfinished purchase', () => {
   });
 
   test('is verified again after three minutes', async () => {
-    jest.useFakeTimers();
+    installFakeTimers();
     const { recoverServer } = await renderWithStore({
       fakeOptions: UNFINISHED_PURCHASE,
       api: STORE_OUTAGE,
