@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CaptionLink } from './CaptionLink';
-import { spacing } from './theme/tokens';
 import { usePurchases } from '../services/providers/PurchasesProvider';
 import { useServices } from '../services/providers/ServicesProvider';
+import { CaptionLink } from './CaptionLink';
+import { spacing } from './theme/tokens';
 
 /** Takes no space for an ad-free member, or until an ad has loaded. */
 export function AdBanner() {

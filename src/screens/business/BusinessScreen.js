@@ -2,10 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusinessIntro } from './BusinessIntro';
-import { RequestFields } from './RequestFields';
-import { RequestList } from './RequestList';
-import { useRequestForm } from './useRequestForm';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -17,6 +13,10 @@ import { showToast } from '../../components/toasts';
 import { useIsOnline } from '../../services/api/connectivity';
 import { useSession } from '../../services/providers/SessionProvider';
 import { useBusinessRequests } from '../../services/queries/businessRequests';
+import { BusinessIntro } from './BusinessIntro';
+import { RequestFields } from './RequestFields';
+import { RequestList } from './RequestList';
+import { useRequestForm } from './useRequestForm';
 
 export function BusinessScreen({ navigation }) {
   const { t } = useTranslation();

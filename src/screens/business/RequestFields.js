@@ -2,11 +2,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CountryField } from './CountryField';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
 import { ListRow } from '../../components/ListRow';
 import { INVOICE_COUNTRY, MAX_INVOICE_TEXT_LENGTH } from '../../utils/businessRequestSchema';
+import { CountryField } from './CountryField';
 
 // A RUC's 13 digits, and the separators of a pasted one.
 const MAX_TAX_ID_LENGTH = 20;

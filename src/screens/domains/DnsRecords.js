@@ -3,10 +3,10 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordField } from './RecordField';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
+import { RecordField } from './RecordField';
 
 function Instruction({ children }) {
   return (

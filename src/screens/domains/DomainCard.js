@@ -9,9 +9,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DnsRecords } from './DnsRecords';
-import { VerifyButton } from './VerifyButton';
-import { WebsiteWarning } from './WebsiteWarning';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -20,6 +17,9 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
+import { DnsRecords } from './DnsRecords';
+import { VerifyButton } from './VerifyButton';
+import { WebsiteWarning } from './WebsiteWarning';
 
 const STATUS_BADGES = {
   pending: { icon: Clock, tone: 'warning' },

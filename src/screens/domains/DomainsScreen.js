@@ -3,9 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusinessCard } from './BusinessCard';
-import { DomainCard } from './DomainCard';
-import { RemoveDomainSheet } from './RemoveDomainSheet';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -15,6 +12,9 @@ import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useDomains } from '../../services/queries/domains';
+import { BusinessCard } from './BusinessCard';
+import { DomainCard } from './DomainCard';
+import { RemoveDomainSheet } from './RemoveDomainSheet';
 
 function needsAttention(domain) {
   return domain.status !== 'verified' || !domain.isRouted;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShortUrlReplacement } from './useShortUrlReplacement';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ExpiryField } from '../../components/linkForm/ExpiryField';
@@ -18,6 +17,7 @@ import { ShortUrl } from '../../components/ShortUrl';
 import { showToast } from '../../components/toasts';
 import { useUpdateLink } from '../../services/queries/links';
 import { getChangedFields, toEditValues } from '../../utils/linkForm';
+import { useShortUrlReplacement } from './useShortUrlReplacement';
 
 export function EditLinkForm({ link }) {
   const { t } = useTranslation();

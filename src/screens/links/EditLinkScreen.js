@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { EditLinkForm } from './EditLinkForm';
 import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { radius, sizes } from '../../components/theme/tokens';
 import { useLink } from '../../services/queries/links';
+import { EditLinkForm } from './EditLinkForm';
 
 function FormSkeleton() {
   return (

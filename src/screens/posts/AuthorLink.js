@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { formatHandle } from './formatHandle';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
+import { formatHandle } from './formatHandle';
 
 /** An avatar and username that open the user's profile. */
 export function AuthorLink({ username }) {

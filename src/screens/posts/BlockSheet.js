@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatHandle } from './formatHandle';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showToast } from '../../components/toasts';
 import { useBlockUser } from '../../services/queries/moderation';
+import { formatHandle } from './formatHandle';
 
 export function BlockSheet({ username, isOpen, onClose, onBlocked }) {
   const { t } = useTranslation();

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AuthorLink } from './AuthorLink';
-import { AuthorSkeleton } from './PostCardSkeleton';
-import { UnblockButton } from './UnblockButton';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
@@ -13,6 +10,9 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { spacing } from '../../components/theme/tokens';
 import { useBlocks } from '../../services/queries/moderation';
+import { AuthorLink } from './AuthorLink';
+import { AuthorSkeleton } from './PostCardSkeleton';
+import { UnblockButton } from './UnblockButton';
 
 function renderBlock({ item: { username } }) {
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Timeline } from './Timeline';
 import { Screen } from '../../components/Screen';
+import { Timeline } from './Timeline';
 
 export function ExploreScreen() {
   const { t } = useTranslation();

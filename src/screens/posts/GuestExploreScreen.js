@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '../../components/Screen';
 import { SignInPrompt } from './SignInPrompt';
 import { Timeline } from './Timeline';
-import { Screen } from '../../components/Screen';
 
 export function GuestExploreScreen() {
   const { t } = useTranslation();

@@ -6,14 +6,14 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlockSheet } from './BlockSheet';
-import { formatHandle } from './formatHandle';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useUrlActions } from '../../components/useUrlActions';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useSession } from '../../services/providers/SessionProvider';
+import { BlockSheet } from './BlockSheet';
+import { formatHandle } from './formatHandle';
 
 /** The actions on a `post` of `username`. Without `post`, a member's actions on another user. */
 export function OptionsMenu({ username, post, isBlocked = false, isOpen, onClose, onBlocked }) {

@@ -2,13 +2,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionsMenu } from './OptionsMenu';
-import { PostCard } from './PostCard';
-import { PostCardSkeleton } from './PostCardSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
 import { spacing } from '../../components/theme/tokens';
 import { useIsOnline } from '../../services/api/connectivity';
+import { OptionsMenu } from './OptionsMenu';
+import { PostCard } from './PostCard';
+import { PostCardSkeleton } from './PostCardSkeleton';
 
 /** A `PagedList` of `posts`. The cards share one menu, which outlives a card that it removes. */
 export function PostList({ posts, ...listProps }) {

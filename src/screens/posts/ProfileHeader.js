@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatHandle } from './formatHandle';
-import { UnblockButton } from './UnblockButton';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
+import { formatHandle } from './formatHandle';
+import { UnblockButton } from './UnblockButton';
 
 export function ProfileHeader({ username, isBlocked }) {
   const { t } = useTranslation();

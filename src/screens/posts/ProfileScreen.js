@@ -6,16 +6,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatHandle } from './formatHandle';
-import { OptionsMenu } from './OptionsMenu';
-import { PostList } from './PostList';
-import { ProfileHeader } from './ProfileHeader';
-import { SignInPrompt } from './SignInPrompt';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../services/providers/SessionProvider';
 import { useProfile } from '../../services/queries/posts';
+import { formatHandle } from './formatHandle';
+import { OptionsMenu } from './OptionsMenu';
+import { PostList } from './PostList';
+import { ProfileHeader } from './ProfileHeader';
+import { SignInPrompt } from './SignInPrompt';
 
 function NoPosts({ handle, isOwn, isBlocked }) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlockSheet } from './BlockSheet';
-import { formatHandle } from './formatHandle';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { BlockSheet } from './BlockSheet';
+import { formatHandle } from './formatHandle';
 
 /** Thanks the member for a report, and offers to block its subject. */
 export function ReportConfirmation({ title, username }) {

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatHandle } from './formatHandle';
 import { FieldError } from '../../components/FieldError';
 import { FormField } from '../../components/FormField';
 import { ListGroup } from '../../components/ListGroup';
 import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
+import { formatHandle } from './formatHandle';
 
 const REASONS = ['phishing', 'spam', 'offensive', 'other'];
 const MAX_COMMENT_LENGTH = 1000;

@@ -3,14 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { ReportConfirmation } from './ReportConfirmation';
-import { ReportFields } from './ReportFields';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import { useFormErrorHandler } from '../../components/useFormErrorHandler';
 import { useSendReport } from '../../services/queries/moderation';
+import { ReportConfirmation } from './ReportConfirmation';
+import { ReportFields } from './ReportFields';
 
 const reportSchema = object({
   reason: string().required('posts.report.reasonRequired'),

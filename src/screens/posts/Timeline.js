@@ -1,9 +1,9 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
-import { PostList } from './PostList';
 import { EmptyState } from '../../components/EmptyState';
 import { useExplore } from '../../services/queries/posts';
+import { PostList } from './PostList';
 
 /** Everyone's public posts, newest first. */
 export function Timeline() {

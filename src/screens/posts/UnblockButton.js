@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatHandle } from './formatHandle';
 import { Button } from '../../components/Button';
 import { showErrorToast, showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useUnblockUser } from '../../services/queries/moderation';
+import { formatHandle } from './formatHandle';
 
 export function UnblockButton({ username, ...props }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PurchaseNotice } from './PurchaseNotice';
 import { Button } from '../../components/Button';
 import { CaptionLink } from '../../components/CaptionLink';
 import { HeroPanel } from '../../components/HeroPanel';
@@ -15,6 +14,7 @@ import { useIsOnline } from '../../services/api/connectivity';
 import { usePurchases } from '../../services/providers/PurchasesProvider';
 import { useSession } from '../../services/providers/SessionProvider';
 import { useRemoveAdsProduct } from '../../services/queries/purchases';
+import { PurchaseNotice } from './PurchaseNotice';
 
 const BUSY_STATUSES = ['purchasing', 'restoring', 'verifying'];
 const ACTION_WIDTH = 80;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ShortcutTips } from './ShortcutTips';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { LinkCard } from '../../components/LinkCard';
@@ -10,6 +9,7 @@ import { LinkCardSkeleton } from '../../components/LinkCardSkeleton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useLinks } from '../../services/queries/links';
+import { ShortcutTips } from './ShortcutTips';
 
 const RECENT_LINK_COUNT = 3;
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MoreOptions } from './MoreOptions';
-import { SlugField } from './SlugField';
 import { Card } from '../../components/Card';
 import { FormSwitch } from '../../components/linkForm/FormSwitch';
 import { SubmitButton } from '../../components/linkForm/SubmitButton';
 import { UrlField } from '../../components/linkForm/UrlField';
 import { useIsOnline } from '../../services/api/connectivity';
+import { MoreOptions } from './MoreOptions';
+import { SlugField } from './SlugField';
 
 export function ShortenForm({ shortener, isLoading }) {
   const { form, domainChoice, resetCount, submitForm } = shortener;

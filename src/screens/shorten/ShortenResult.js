@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { RecentLinks } from './RecentLinks';
 import { AdBanner } from '../../components/AdBanner';
 import { DestinationUrl } from '../../components/DestinationUrl';
 import { HeroPanel } from '../../components/HeroPanel';
@@ -13,6 +12,7 @@ import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { useLink } from '../../services/queries/links';
+import { RecentLinks } from './RecentLinks';
 
 /** The new link, which follows later edits and gives way to the recent links once deleted. */
 export function ShortenResult({ link: createdLink, isCopied }) {

@@ -1,6 +1,10 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
 import { RecentLinks } from './RecentLinks';
 import { ShortenForm } from './ShortenForm';
 import { ShortenResult } from './ShortenResult';
@@ -8,10 +12,6 @@ import { useClipboardShortening } from './useClipboardShortening';
 import { useScannedUrl } from './useScannedUrl';
 import { useShareIntake } from './useShareIntake';
 import { useShortener } from './useShortener';
-import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
 
 export function ShortenScreen({ navigation, route }) {
   const { t } = useTranslation();

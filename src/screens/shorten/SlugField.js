@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DomainSheet } from './DomainSheet';
 import { Banner } from '../../components/Banner';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
@@ -13,6 +12,7 @@ import { useTheme } from '../../components/theme/ThemeProvider';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
+import { DomainSheet } from './DomainSheet';
 
 // In a narrower window, or with larger text, the full placeholder would be clipped.
 const FULL_PLACEHOLDER_MIN_WIDTH = 380;

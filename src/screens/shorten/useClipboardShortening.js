@@ -1,13 +1,13 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 
-import { useClipboardUrl } from './useClipboardUrl';
 import { showErrorToast, showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useDeleteLink, useLookUpUrl } from '../../services/queries/links';
 import { useHasShortLinkHost } from '../../services/queries/useHasShortLinkHost';
 import { looksPrivate } from '../../utils/privateUrls';
+import { useClipboardUrl } from './useClipboardUrl';
 
 /** Shortens a copied URL, unless the form has a draft or `hasOtherSource()` is true. */
 export function useClipboardShortening(shortener, hasOtherSource) {

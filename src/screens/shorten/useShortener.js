@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useDomainChoice } from './useDomainChoice';
-import { useLinkCreation } from './useLinkCreation';
 import { useLinkForm } from '../../components/linkForm/useLinkForm';
 import { EMPTY_LINK_VALUES, getChangedFields, toLinkFields } from '../../utils/linkForm';
+import { useDomainChoice } from './useDomainChoice';
+import { useLinkCreation } from './useLinkCreation';
 
 /** The state of the Shorten screen, and what its form and its three URL sources can do with it. */
 export function useShortener() {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BreakdownRow } from './BreakdownRow';
 import { Button } from '../../components/Button';
 import { spacing } from '../../components/theme/tokens';
+import { BreakdownRow } from './BreakdownRow';
 
 const COLLAPSED_ROW_COUNT = 5;
 

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BreakdownList } from './BreakdownList';
-import { buildBreakdownRows } from './breakdownRows';
-import { NoClicksCard } from './NoClicksCard';
-import { BreakdownSkeleton } from './StatisticsSkeletons';
-import { TitledCard } from './TitledCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useUrlActions } from '../../components/useUrlActions';
+import { BreakdownList } from './BreakdownList';
+import { buildBreakdownRows } from './breakdownRows';
+import { NoClicksCard } from './NoClicksCard';
+import { BreakdownSkeleton } from './StatisticsSkeletons';
+import { TitledCard } from './TitledCard';
 
 const LOCATION_LEVELS = ['city', 'region', 'country'];
 const TRAFFIC_BREAKDOWNS = ['sources', 'referrers', 'devices'];

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ClickChart } from './chart/ClickChart';
-import { ChartSkeleton } from './StatisticsSkeletons';
 import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useFormatters } from '../../services/i18n/useFormatters';
+import { ClickChart } from './chart/ClickChart';
+import { ChartSkeleton } from './StatisticsSkeletons';
 
 const RANGES = ['7d', '30d', 'all'];
 

@@ -3,13 +3,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Breakdowns } from './Breakdowns';
-import { ClicksCard, DEFAULT_RANGE } from './ClicksCard';
-import { LinkDetailsCard } from './LinkDetailsCard';
-import { LinkMenu } from './LinkMenu';
-import { LinkNotice } from './LinkNotice';
-import { LinkSummary } from './LinkSummary';
-import { LinkSummarySkeleton } from './StatisticsSkeletons';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LinkActions } from '../../components/LinkActions';
@@ -20,6 +13,13 @@ import { Text } from '../../components/Text';
 import { useIsOnline } from '../../services/api/connectivity';
 import { useLink } from '../../services/queries/links';
 import { useLinkStatistics } from '../../services/queries/statistics';
+import { Breakdowns } from './Breakdowns';
+import { ClicksCard, DEFAULT_RANGE } from './ClicksCard';
+import { LinkDetailsCard } from './LinkDetailsCard';
+import { LinkMenu } from './LinkMenu';
+import { LinkNotice } from './LinkNotice';
+import { LinkSummary } from './LinkSummary';
+import { LinkSummarySkeleton } from './StatisticsSkeletons';
 
 const POLL_INTERVAL_MS = 3000;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TitledCard } from './TitledCard';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../services/i18n/useFormatters';
+import { TitledCard } from './TitledCard';
 
 /** Everything that is set on `link`, with its URLs in full. */
 export function LinkDetailsCard({ link }) {

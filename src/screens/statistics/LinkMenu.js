@@ -9,8 +9,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteLinkSheet } from './DeleteLinkSheet';
-import { useLinkToggles } from './useLinkToggles';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -22,6 +20,8 @@ import { showErrorToast } from '../../components/toasts';
 import { useIsOnline } from '../../services/api/connectivity';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useExportDailyClicks } from '../../services/queries/transfer';
+import { DeleteLinkSheet } from './DeleteLinkSheet';
+import { useLinkToggles } from './useLinkToggles';
 
 // For any other reason an operator has disabled the link, and resuming it would change nothing.
 const OWNER_REASONS = [null, 'paused', 'expired'];

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useLinkToggles } from './useLinkToggles';
 import { Banner } from '../../components/Banner';
 import { getLinkStatus } from '../../components/linkStatus';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { getDisplayHost } from '../../utils/displayUrl';
+import { useLinkToggles } from './useLinkToggles';
 
 /** Says why `link` does not reach its destination, and offers the remedy. */
 export function LinkNotice({ link }) {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Breakdowns } from './Breakdowns';
-import { ClicksCard, DEFAULT_RANGE } from './ClicksCard';
-import { ClickTrend } from './ClickTrend';
-import { TopLinksCard } from './TopLinksCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { useOverview } from '../../services/queries/statistics';
 import { useRefetchOnFocus } from '../../services/queries/useRefetchOnFocus';
+import { Breakdowns } from './Breakdowns';
+import { ClicksCard, DEFAULT_RANGE } from './ClicksCard';
+import { ClickTrend } from './ClickTrend';
+import { TopLinksCard } from './TopLinksCard';
 
 export function OverviewScreen() {
   const { t } = useTranslation();

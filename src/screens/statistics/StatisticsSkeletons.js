@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_HEIGHT } from './BreakdownRow';
-import { CHART_HEIGHT } from './chart/ClickChart';
 import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { radius, sizes, spacing } from '../../components/theme/tokens';
+import { BAR_HEIGHT } from './BreakdownRow';
+import { CHART_HEIGHT } from './chart/ClickChart';
 
 const BAR_WIDTHS = ['70%', '45%', '25%'];
 

@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TitledCard } from './TitledCard';
 import { Icon } from '../../components/Icon';
 import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
@@ -12,6 +11,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { getLinkTitle, removeScheme } from '../../utils/displayUrl';
+import { TitledCard } from './TitledCard';
 
 function TopLinkRow({ link, clickCount }) {
   const { t } = useTranslation();

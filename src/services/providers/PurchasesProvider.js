@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useServices } from './ServicesProvider';
-import { useSession } from './SessionProvider';
 import { useIsOnline } from '../api/connectivity';
 import { useAdsInitialization } from '../queries/ads';
 import { useCompletePurchase } from '../queries/purchases';
+import { useServices } from './ServicesProvider';
+import { useSession } from './SessionProvider';
 
 const VERIFICATION_RETRY_MS = 3 * 60 * 1000;
 // The store has taken the payment, and the server has not confirmed it yet.

@@ -1,7 +1,7 @@
 import { useIsFetching, useQuery } from '@tanstack/react-query';
 
-import { ME_KEY } from './me';
 import { useServices } from '../providers/ServicesProvider';
+import { ME_KEY } from './me';
 
 /** Gathers consent and starts the ads library if `isEnabled`. Returns whether ads may be shown. */
 export function useAdsInitialization(isEnabled) {

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { CURSOR_PAGING } from './paging';
 import { createBusinessRequest, listBusinessRequests } from '../api/businessRequests';
 import { useApiClient } from '../providers/ApiProvider';
+import { CURSOR_PAGING } from './paging';
 
 const BUSINESS_REQUESTS_KEY = ['businessRequests'];
 const EMPTY_LIST = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };

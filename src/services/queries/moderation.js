@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { CURSOR_PAGING } from './paging';
-import { postKeys } from './posts';
 import { blockUser, listBlocks, sendReport, unblockUser } from '../api/moderation';
 import { useApiClient } from '../providers/ApiProvider';
+import { CURSOR_PAGING } from './paging';
+import { postKeys } from './posts';
 
 const BLOCKS_KEY = ['blocks'];
 

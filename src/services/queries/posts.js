@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getPost, getProfile, listPosts } from '../api/posts';
+import { useApiClient } from '../providers/ApiProvider';
 import { canRefetchAutomatically } from './linkListQuery';
 import { CURSOR_PAGING, flattenPages } from './paging';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
-import { getPost, getProfile, listPosts } from '../api/posts';
-import { useApiClient } from '../providers/ApiProvider';
 
 export const postKeys = {
   lists: ['posts', 'list'],

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useSetUser } from './me';
 import { verifyPurchase } from '../api/purchases';
 import { useApiClient } from '../providers/ApiProvider';
 import { useServices } from '../providers/ServicesProvider';
+import { useSetUser } from './me';
 
 const STATUS_BY_ERROR_CODE = {
   purchase_pending: 'pending',

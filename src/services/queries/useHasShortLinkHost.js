@@ -1,6 +1,6 @@
-import { useVerifiedDomains } from './domains';
 import { splitUrl } from '../../utils/webAddresses';
 import { useSession } from '../providers/SessionProvider';
+import { useVerifiedDomains } from './domains';
 
 /** Returns a function that tells, without a request, whether a URL is on a short link domain. */
 export function useHasShortLinkHost() {

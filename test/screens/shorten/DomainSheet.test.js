@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderShorten, submitUrl } from './renderShorten';
 import { buildPage } from '../../support/factories';
 import { getCurrentRoute } from '../../support/renderApp';
+import { renderShorten, submitUrl } from './renderShorten';
 
 const DOMAINS = [
   { id: 1, hostname: 'xn--caf-dma.example', displayHostname: 'café.example', status: 'verified' },

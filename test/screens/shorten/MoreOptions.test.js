@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { refuse } from '../../support/apiStub';
+import { buildPage } from '../../support/factories';
 import {
   fillField,
   getShortenButton,
@@ -7,8 +9,6 @@ import {
   renderShorten,
   submitUrl,
 } from './renderShorten';
-import { refuse } from '../../support/apiStub';
-import { buildPage } from '../../support/factories';
 
 function toggleOptions(user) {
   return user.press(screen.getByRole('button', { name: /More options/ }));

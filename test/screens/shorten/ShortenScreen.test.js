@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
+import { buildLink, buildLinks, buildPage } from '../../support/factories';
+import { navigateTo } from '../../support/renderApp';
 import {
   fillField,
   getShortenButton,
@@ -8,9 +11,6 @@ import {
   SHORT_URL,
   submitUrl,
 } from './renderShorten';
-import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
-import { buildLink, buildLinks, buildPage } from '../../support/factories';
-import { navigateTo } from '../../support/renderApp';
 
 function getIdempotencyKeys(api) {
   return new Set(api.getRequests('POST /links').map(({ headers }) => headers['Idempotency-Key']));

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { OFFLINE, refuse } from '../../support/apiStub';
+import { navigateTo } from '../../support/renderApp';
 import {
   copyInOtherApp,
   fillField,
@@ -9,8 +11,6 @@ import {
   SHORT_URL,
   switchApps,
 } from './renderShorten';
-import { OFFLINE, refuse } from '../../support/apiStub';
-import { navigateTo } from '../../support/renderApp';
 
 const COPIED_URL = 'https://example.com/a';
 const PRIVATE_URL = 'https://example.com/reset?token=8f3a';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, getUrlField, NEW_URL_LOOKUP, renderShorten } from './renderShorten';
 import { NO_REPLY, OFFLINE } from '../../support/apiStub';
 import { buildLink } from '../../support/factories';
 import { getCurrentRoute, navigateTo } from '../../support/renderApp';
+import { fillField, getUrlField, NEW_URL_LOOKUP, renderShorten } from './renderShorten';
 
 const SCANNED_URL = 'https://example.com/menu';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { copyInOtherApp, getUrlField, renderShorten, SHORT_URL, switchApps } from './renderShorten';
 import { getCurrentRoute, navigateTo } from '../../support/renderApp';
+import { copyInOtherApp, getUrlField, renderShorten, SHORT_URL, switchApps } from './renderShorten';
 
 const SHARED_URL = 'https://example.com/a';
 const COPIED_URL = 'https://example.com/copied';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { NO_REPLY, refuse } from '../../support/apiStub';
 import { buildStatistics } from './factories';
 import { LINK, renderLinkDetail } from './renderLinkDetail';
-import { NO_REPLY, refuse } from '../../support/apiStub';
 
 const STATISTICS_ROUTE = 'GET /links/:id/stats';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOverview, buildStatistics } from './factories';
-import { LINK } from './renderLinkDetail';
 import { OFFLINE } from '../../support/apiStub';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { buildOverview, buildStatistics } from './factories';
+import { LINK } from './renderLinkDetail';
 
 function renderOverview(reply) {
   return renderApp({

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { LINK, renderLinkDetail, renderLinkMenu } from './renderLinkDetail';
 import { refuse } from '../../support/apiStub';
 import { getCurrentRoute } from '../../support/renderApp';
+import { LINK, renderLinkDetail, renderLinkMenu } from './renderLinkDetail';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const getChanges = (api) => api.getRequests('PATCH /links/:id').map((request) => request.body);

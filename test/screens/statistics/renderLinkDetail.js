@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStatistics } from './factories';
 import { buildLink } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
+import { buildStatistics } from './factories';
 
 export const LINK = buildLink({
   id: 1,

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getLabelIndexes, PLOT_HEIGHT, PLOT_INSET } from './chartScale';
 import { Text } from '../../../components/Text';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../../components/theme/tokens';
 import { useFormatters } from '../../../services/i18n/useFormatters';
+import { getLabelIndexes, PLOT_HEIGHT, PLOT_INSET } from './chartScale';
 
 const TICK_HEIGHT = 28;
 const DATE_LABEL_WIDTH = 72;

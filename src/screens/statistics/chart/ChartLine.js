@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { PLOT_HEIGHT, PLOT_INSET, SECTION_COUNT } from './chartScale';
 import { useTheme } from '../../../components/theme/ThemeProvider';
+import { PLOT_HEIGHT, PLOT_INSET, SECTION_COUNT } from './chartScale';
 
 /** The line, its fill and the rules. Memoized, because a drag renders the chart on every move. */
 export const ChartLine = memo(function ChartLine({ points, scale }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { PLOT_HEIGHT, PLOT_INSET } from './chartScale';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/ThemeProvider';
 import { COMPACT_FONT_SCALE_LIMIT, radius, spacing } from '../../../components/theme/tokens';
+import { PLOT_HEIGHT, PLOT_INSET } from './chartScale';
 
 const DOT_SIZE = 12;
 

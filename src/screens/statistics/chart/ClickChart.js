@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { LeftToRight } from '../../../components/LeftToRight';
+import { spacing } from '../../../components/theme/tokens';
 import { CountAxis, DATE_AXIS_HEIGHT, DateAxis } from './ChartAxes';
 import { ChartLine } from './ChartLine';
 import { ChartDot, ChartTooltip } from './ChartMarker';
 import { createScale, getTicks, padTimeSeries, PLOT_HEIGHT, PLOT_INSET } from './chartScale';
 import { useBucketLabels } from './useBucketLabels';
 import { usePointSelection } from './usePointSelection';
-import { LeftToRight } from '../../../components/LeftToRight';
-import { spacing } from '../../../components/theme/tokens';
 
 const INDEX_STEPS = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }));
