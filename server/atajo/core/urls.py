@@ -9,10 +9,13 @@ from atajo.core.errors import InvalidInputError
 from atajo.core.hostnames import normalize_hostname
 
 MAX_URL_LENGTH = 2048
+LENGTH_REASON = f"is longer than {MAX_URL_LENGTH} characters"
 MAX_PORT = 65535
 # Whitespace, and the zero-width and direction marks that messengers put around copied text.
 PADDING = string.whitespace + "\u00a0\u200b\u200e\u200f\u202a\u202c\u2066\u2069\u3000\ufeff"
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029\ud800-\udfff]")
+# Spaces and everything outside ASCII.
+UNSAFE_TEXT_PATTERN = re.compile(r"[^!-~]+")
 URL_PATTERN = re.compile(
     r"""
     (?: (?P<scheme> [a-z][a-z0-9+.-]* ) : (?! \d+ (?:[/?\#]|$) ) )?  # not "example.com:8080"
@@ -37,10 +40,9 @@ def parse_web_address(text: str, field: str = "longUrl") -> WebAddress:
     def create_error(code: str, reason: str) -> InvalidInputError:
         return InvalidInputError(code, f"{field} {reason}.", {"field": field})
 
-    length_error = create_error("url_too_long", f"is longer than {MAX_URL_LENGTH} characters")
     text = text.strip(PADDING)
     if len(text) > MAX_URL_LENGTH:
-        raise length_error
+        raise create_error("url_too_long", LENGTH_REASON)
     parts = URL_PATTERN.fullmatch(text)
     if parts is None or CONTROL_CHARACTER_PATTERN.search(text):
         raise create_error("url_control_characters", "contains a control character")
@@ -63,7 +65,9 @@ def parse_web_address(text: str, field: str = "longUrl") -> WebAddress:
     host = f"[{hostname}]" if ":" in hostname else hostname
     origin = f"{scheme}://{host}:{port}" if port else f"{scheme}://{host}"
     # A browser reads a backslash after the host as a slash; other clients would disagree.
-    url = origin + quote(re.sub(r"^\\", "/", resource), safe=string.punctuation)
+    if resource.startswith("\\"):
+        resource = "/" + resource[1:]
+    url = origin + UNSAFE_TEXT_PATTERN.sub(lambda match: quote(match[0]), resource)
     if len(url) > MAX_URL_LENGTH:
-        raise length_error
+        raise create_error("url_too_long", LENGTH_REASON)
     return WebAddress(url, hostname)
