@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
-import { FieldError } from './FieldError';
+import { FIELD_BORDER_WIDTH, FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/ThemeProvider';
-import { radius, sizes, spacing } from './theme/tokens';
+import { sizes, spacing } from './theme/tokens';
 import { getTextStyle } from './theme/typography';
 
 /**
@@ -49,74 +48,46 @@ export function TextField({
   }
 
   return (
-    <View style={styles.container}>
-      {!isLabelHidden && (
-        <Text variant="caption" weight={500} color="textSecondary">
-          {label}
-        </Text>
-      )}
-      <View
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      style={[styles.box, Boolean(trailing) && styles.withTrailing]}
+    >
+      {icon && <Icon icon={icon} color="textSecondary" />}
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholder={isLabelHidden ? label : undefined}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         style={[
-          styles.field,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          Boolean(trailing) && styles.withTrailing,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          // Unlike Text, TextInput does not swap 'left' and 'right'.
+          { fontFamily, fontSize, textAlign: isRtl && !isLeftAligned ? 'right' : 'left' },
+          hasLtrValue && { writingDirection: 'ltr' },
         ]}
-      >
-        {icon && <Icon icon={icon} color="textSecondary" />}
-        {leading}
-        <TextInput
-          aria-label={label}
-          placeholder={isLabelHidden ? label : undefined}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            // Unlike Text, TextInput does not swap 'left' and 'right'.
-            { fontFamily, fontSize, textAlign: isRtl && !isLeftAligned ? 'right' : 'left' },
-            hasLtrValue && { writingDirection: 'ltr' },
-          ]}
-          {...inputProps}
-        />
-        {trailing}
-      </View>
-      <FieldError message={error} />
-      {Boolean(hint) && !error && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
-    </View>
+        {...inputProps}
+      />
+      {trailing}
+    </FieldFrame>
   );
 }
 
-const BORDER_WIDTH = 1.5;
-
 const useStyles = createThemedStyles((colors) => ({
-  container: { gap: spacing.sm },
-  field: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.surfaceMuted,
-    backgroundColor: colors.surfaceMuted,
-  },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
+  // The input has the padding, so that a press anywhere in its height focuses it.
+  box: { paddingVertical: 0 },
   withTrailing: { paddingEnd: spacing.xs },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.control - 2 * BORDER_WIDTH,
+    minHeight: sizes.control - 2 * FIELD_BORDER_WIDTH,
     paddingVertical: spacing.sm,
     paddingHorizontal: 0,
     color: colors.text,
