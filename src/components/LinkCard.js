@@ -12,13 +12,13 @@ import { usePreviewPolling } from '../services/queries/links';
 import { getLinkTitle, removeScheme } from '../utils/displayUrl';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { DestinationThumbnail } from './DestinationThumbnail';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { getLinkStatus } from './linkStatus';
 import { ShortUrl } from './ShortUrl';
 import { Text } from './Text';
 import { sizes, spacing } from './theme/tokens';
-import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 import { useUrlActions } from './useUrlActions';
 
@@ -32,7 +32,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber, formatRecentDate } = useFormatters();
-  const { copyText, openUrl } = useUrlActions();
+  const { copyText } = useUrlActions();
   usePreviewPolling(link);
 
   const title = getLinkTitle(link);
@@ -80,13 +80,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
         </View>
       </Touchable>
       <View style={styles.thumbnailColumn}>
-        <Touchable
-          role="link"
-          aria-label={t('common.openDestination', { title })}
-          onPress={() => openUrl(link.longUrl)}
-        >
-          <Thumbnail link={link} />
-        </Touchable>
+        <DestinationThumbnail link={link} />
       </View>
       <IconButton
         variant="plain"
