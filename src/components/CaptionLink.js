@@ -5,10 +5,10 @@ import { sizes } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 /** Small underlined text with a full-size touch target. */
-export function CaptionLink({ label, style, ...props }) {
+export function CaptionLink({ label, color = 'textSecondary', weight, style, ...props }) {
   return (
     <Touchable style={[styles.link, props.disabled && styles.disabled, style]} {...props}>
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+      <Text variant="caption" color={color} weight={weight} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -16,7 +16,12 @@ export function CaptionLink({ label, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  link: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.45 },
   label: { textDecorationLine: 'underline' },
 });

@@ -27,20 +27,22 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.labels}>
-        <Text color={isDestructive ? 'danger' : 'text'} weight={description ? 500 : 400}>
-          {label}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text
+            color={isDestructive ? 'danger' : 'text'}
+            weight={description ? 500 : 400}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+          {Boolean(value) && <Text color="textSecondary">{value}</Text>}
+        </View>
         {Boolean(description) && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} isDirectional />}
     </Container>
@@ -57,5 +59,7 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.45 },
   labels: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // With large text, the value moves below the label.
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,6 +23,7 @@ export function Screen({
   actions,
   onBack,
   isScrollable = true,
+  scrollRef,
   refreshControl,
   footer,
   children,
@@ -39,6 +40,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { sizes, spacing } from './theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from './theme/tokens';
 
 /** `variant` is 'tab' (a large title), 'stack' (a back button) or 'modal' (a close button). */
 export function ScreenHeader({ title, variant = 'stack', actions, onBack }) {
@@ -30,6 +30,7 @@ export function ScreenHeader({ title, variant = 'stack', actions, onBack }) {
         variant={isTab ? 'title' : 'heading'}
         align={isTab ? 'start' : 'center'}
         numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.title}
       >
         {title}

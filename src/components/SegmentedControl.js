@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createThemedStyles } from './theme/ThemeProvider';
-import { radius, sizes, spacing } from './theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
@@ -26,6 +26,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             <Text
               variant="caption"
               align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               weight={isSelected ? 600 : 500}
               color={isSelected ? 'text' : 'textSecondary'}
             >

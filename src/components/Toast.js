@@ -1,29 +1,33 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { MessageRow } from './MessageRow';
 import { Text } from './Text';
 import { palettes } from './theme/palettes';
-import { createThemedStyles, ThemeProvider, useTheme } from './theme/ThemeProvider';
+import { ThemeProvider, useTheme } from './theme/ThemeProvider';
 import { radius, sizes, spacing } from './theme/tokens';
 
 /** The content of a toast, which is dark in both color schemes. */
 export function Toast({ message, icon, iconColor, action }) {
-  const styles = useStyles();
   const { isDark } = useTheme();
   const backgroundColor = isDark ? palettes.dark.surfaceRaised : palettes.light.text;
   return (
     <View style={[styles.toast, { backgroundColor }]}>
       <ThemeProvider palette="dark">
         <Icon icon={icon} color={iconColor} />
-        <Text style={styles.message}>{message}</Text>
-        {action && <Button variant="text" isCompact {...action} />}
+        <MessageRow
+          action={action && <Button variant="text" isCompact {...action} />}
+          style={styles.content}
+        >
+          <Text>{message}</Text>
+        </MessageRow>
       </ThemeProvider>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   toast: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -34,5 +38,5 @@ const useStyles = createThemedStyles(() => ({
     borderRadius: radius.control,
     boxShadow: '0 6px 20px rgba(16, 26, 21, 0.25)',
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-}));
+  content: { flex: 1 },
+});

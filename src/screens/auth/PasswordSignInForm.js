@@ -7,6 +7,7 @@ import { PasswordField } from '../../components/account/PasswordField';
 import { useAccountForm } from '../../components/account/useAccountForm';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { MessageRow } from '../../components/MessageRow';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
@@ -21,6 +22,17 @@ export function PasswordSignInForm() {
     defaultValues: { email: '', password: '' },
     onSubmit: usePasswordSignIn().mutateAsync,
   });
+
+  const forgotPasswordButton = (
+    <Touchable
+      style={styles.forgotPassword}
+      onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+    >
+      <Text variant="caption" weight={600} color="primary">
+        {t('account.signIn.forgotPassword')}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View style={styles.form}>
@@ -44,19 +56,11 @@ export function PasswordSignInForm() {
       {form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
       <View>
         <Button label={t('account.continue')} isLoading={form.isSubmitting} onPress={form.submit} />
-        <View style={styles.notes}>
-          <Text variant="caption" color="textSecondary" style={styles.note}>
+        <MessageRow action={forgotPasswordButton}>
+          <Text variant="caption" color="textSecondary">
             {t('account.signIn.newHere')}
           </Text>
-          <Touchable
-            style={styles.forgotButton}
-            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
-          >
-            <Text variant="caption" weight={600} color="primary" align="end">
-              {t('account.signIn.forgotPassword')}
-            </Text>
-          </Touchable>
-        </View>
+        </MessageRow>
       </View>
     </View>
   );
@@ -64,7 +68,5 @@ export function PasswordSignInForm() {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  notes: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  note: { flex: 1, paddingVertical: spacing.sm },
-  forgotButton: { minHeight: sizes.touchTarget, maxWidth: '50%', justifyContent: 'center' },
+  forgotPassword: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
 });
