@@ -1,14 +1,14 @@
 {% extends "pages/base.html" %}
+{% from "pages/fields.html" import render_input with context %}
 {% block title %}{{ translate("deletion.title") }}{% endblock %}
 {% block introduction %}{{ translate("deletion.warning") }}{% endblock %}
 {% block content %}
 <form class="card" method="post" action="/app/delete-account/confirm">
   <p>{{ translate("deletion.code_sent", email=email) }}</p>
   <input name="email" type="hidden" value="{{ email }}">
-  <label for="code">{{ translate("deletion.code") }}</label>
-  <input id="code" name="code" dir="ltr" inputmode="numeric" autocomplete="one-time-code" required>
-  {% if error_key %}<p class="error" role="alert">{{ translate(error_key) }}</p>{% endif %}
+  {{ render_input("code", translate("deletion.code"), inputmode="numeric", autocomplete="one-time-code") }}
   <button class="danger">{{ translate("deletion.confirm") }}</button>
+  <a class="secondary-action" href="/app/delete-account">{{ translate("deletion.start_over") }}</a>
   <p class="help">{{ translate("deletion.help", contact_email=contact_email) }}</p>
 </form>
 {% endblock %}

@@ -1,11 +1,10 @@
 {% extends "pages/base.html" %}
+{% from "pages/fields.html" import render_input with context %}
 {% block title %}{{ translate("footer.report") }}{% endblock %}
 {% block introduction %}{{ translate("report.introduction") }}{% endblock %}
 {% block content %}
 <form class="card" method="post" action="/app/report">
-  <label for="url">{{ translate("report.url") }}</label>
-  <input id="url" name="url" dir="ltr" inputmode="url" autocapitalize="none" required value="{{ url }}">
-  {% if error_key %}<p class="error" role="alert">{{ translate(error_key) }}</p>{% endif %}
+  {{ render_input("url", translate("report.url"), inputmode="url", autocapitalize="none", value=url) }}
   <label for="reason">{{ translate("report.reason") }}</label>
   <select id="reason" name="reason">
     {% for option in reasons %}

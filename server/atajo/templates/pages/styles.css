@@ -31,7 +31,7 @@
 body {
   max-width: 36rem;
   margin: 0 auto;
-  padding: clamp(16px, 8vh, 96px) 16px 32px;
+  padding: clamp(16px, 20vw - 80px, 96px) 16px 32px;
   background: var(--background);
   color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif;
@@ -95,6 +95,10 @@ button {
   color: inherit;
   font: inherit;
 }
+textarea {
+  display: block;
+  resize: vertical;
+}
 button {
   margin-top: 20px;
   background: var(--primary);
@@ -112,6 +116,19 @@ button.danger {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
 }
+[aria-invalid] {
+  box-shadow: inset 0 0 0 1.5px var(--danger);
+  outline-color: var(--danger);
+  outline-offset: -2px;
+}
+.secondary-action {
+  display: block;
+  margin-top: 8px;
+  padding: 10px 0;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+}
 .help {
   margin: 16px 0 0;
   color: var(--text-secondary);
@@ -120,6 +137,8 @@ button.danger {
 .error {
   margin: 8px 0 0;
   color: var(--danger);
+  font-size: 0.875rem;
+  font-weight: 500;
 }
 footer {
   display: flex;
