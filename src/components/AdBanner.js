@@ -20,12 +20,9 @@ export function AdBanner() {
   return (
     <ads.Banner>
       <View style={styles.links}>
+        <CaptionLink label={t('common.reportAd')} onPress={() => navigation.navigate('Support')} />
         <CaptionLink
-          label={t('business.ads.report')}
-          onPress={() => navigation.navigate('Support')}
-        />
-        <CaptionLink
-          label={t('business.removeAds.title')}
+          label={t('settings.removeAds.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </View>

@@ -13,9 +13,9 @@ function RestartPrompt() {
     <Screen variant="bare">
       <EmptyState
         icon={LifeBuoy}
-        title={t('phone.crash.title')}
-        message={t('phone.crash.message')}
-        action={{ label: t('phone.crash.restart'), onPress: () => appControl.restart() }}
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.crash.restart'), onPress: () => appControl.restart() }}
       />
     </Screen>
   );

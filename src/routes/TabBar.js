@@ -6,7 +6,7 @@ import { createThemedStyles } from '../components/theme/ThemeProvider';
 import { COMPACT_FONT_SCALE_LIMIT, radius, sizes, spacing } from '../components/theme/tokens';
 import { Touchable } from '../components/Touchable';
 
-/** Shows each tab's `title` and `icon` options. */
+/** Shows each tab's `title` and `icon` options, and a dot for a `notice`, which is its spoken hint. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
 
@@ -21,7 +21,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
+        const { title, icon, notice } = descriptors[route.key].options;
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
@@ -29,11 +29,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            accessibilityHint={notice}
             onPress={() => selectTab(route, isSelected)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon icon={icon} color={color} />
+              {notice && <View style={styles.dot} />}
             </View>
             <Text
               variant="label"
@@ -78,6 +80,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     // Android drops the radius of a background that is added later unless the view clips.
     overflow: 'hidden',
+  },
+  dot: {
+    position: 'absolute',
+    top: 3,
+    end: 12,
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
   },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

@@ -5,16 +5,19 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { hasUnconfirmedEmail } from '../components/account/UnconfirmedEmailCard';
 import { MyLinksScreen } from '../screens/links/MyLinksScreen';
 import { ExploreScreen } from '../screens/posts/ExploreScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShortenScreen } from '../screens/shorten/ShortenScreen';
+import { useSession } from '../services/providers/SessionProvider';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const { user } = useSession();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -39,7 +42,11 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
-        options={{ title: t('common.tabs.settings'), icon: Settings }}
+        options={{
+          title: t('common.tabs.settings'),
+          icon: Settings,
+          notice: hasUnconfirmedEmail(user) ? t('account.confirmEmail.prompt') : undefined,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
+import { fillFields, pressButton, submitForm } from './support/forms';
 import { waitForCode, waitForMail } from './support/mailbox';
 
 const NEW_PASSWORD = 'battery staple';
 
-function createName() {
+function generateUsername() {
   return `new_${randomUUID().slice(0, 8)}`;
-}
-
-async function submitForm(app, textsByLabel, buttonName) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await app.getByLabel(label, { exact: true }).fill(text);
-  }
-  await app.getByRole('button', { name: buttonName, exact: true }).click();
 }
 
 function signIn(app, { email, password }) {
@@ -39,7 +33,7 @@ async function deleteAccount(app) {
 }
 
 test('a new address signs up, picks a username and reaches Shorten', async ({ app }) => {
-  const name = createName();
+  const name = generateUsername();
   await app.open();
 
   await signIn(app, { email: `${name}@example.com`, password: NEW_PASSWORD });
@@ -58,7 +52,7 @@ test('a member stays signed in after a restart', async ({ app, member }) => {
   await expect(getShortenHeading(app)).toBeVisible();
 });
 
-test('a wrong password says so', async ({ app, member }) => {
+test('a wrong password shows an error', async ({ app, member }) => {
   await app.open();
 
   await signIn(app, { ...member, password: 'wrong password' });
@@ -68,7 +62,7 @@ test('a wrong password says so', async ({ app, member }) => {
 
 for (const provider of ['Apple', 'Google']) {
   test(`${provider} sign-in creates an account`, async ({ app }) => {
-    const name = createName();
+    const name = generateUsername();
     await app.open({ fakeOptions: { signInSubject: name } });
 
     await app.getByRole('button', { name: `Continue with ${provider}` }).click();
@@ -81,7 +75,7 @@ for (const provider of ['Apple', 'Google']) {
 test('a mailed code resets the password', async ({ app, member, request }) => {
   await app.open();
   await submitForm(app, { 'E-mail': member.email }, 'Forgot password?');
-  await submitForm(app, {}, 'Send code');
+  await pressButton(app, 'Send code');
   const code = await waitForCode(request, member.email, /Reset/);
 
   await submitForm(app, { '6-digit code': code, 'New password': NEW_PASSWORD }, 'Save and sign in');
@@ -93,7 +87,7 @@ test('the code from sign-up confirms the address', async ({ app, member, request
   await app.open({ member, route: 'ConfirmEmail' });
   const code = await waitForCode(request, member.email, /Confirm/);
 
-  await submitForm(app, { '6-digit code': code }, 'Confirm');
+  await fillFields(app, { '6-digit code': code });
 
   await expect(app.getByText('E-mail confirmed')).toBeVisible();
 });
@@ -109,12 +103,18 @@ test('a changed password logs in', async ({ app, member, request, server }) => {
   expect(await getLoginStatus(request, server, credentials)).toBe(200);
 });
 
-test('a changed address logs in', async ({ app, member, request, server }) => {
-  const email = `${createName()}@example.com`;
-  await app.open({ member, route: 'ChangeEmail' });
+test('an address that is corrected from Settings logs in', async ({
+  app,
+  member,
+  request,
+  server,
+}) => {
+  const email = `${generateUsername()}@example.com`;
+  await app.open({ member, route: 'Settings' });
 
+  await pressButton(app, 'Change e-mail');
   await submitForm(app, { 'New e-mail': email, 'Current password': member.password }, 'Send code');
-  await submitForm(app, { '6-digit code': await waitForCode(request, email, /new/) }, 'Confirm');
+  await fillFields(app, { '6-digit code': await waitForCode(request, email, /new/) });
   await app.getByText('E-mail saved').waitFor();
 
   expect(await getLoginStatus(request, server, { email, password: member.password })).toBe(200);

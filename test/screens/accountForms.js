@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Enters each text in the field with its label, then presses the button named `buttonName`. */
-export async function submitForm(user, textsByLabel, buttonName) {
+export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
+}
+
+export async function submitForm(user, textsByLabel, buttonName) {
+  await fillFields(textsByLabel);
   await user.press(screen.getByRole('button', { name: buttonName }));
 }
 

@@ -1,9 +1,11 @@
 import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
 
+import { codeSchema } from '../../utils/accountSchemas';
 import { FormField } from '../FormField';
 
-export function CodeField(props) {
+/** Calls `onComplete` at the sixth digit, because the number pad of iOS has no return key. */
+export function CodeField({ onComplete, ...props }) {
   const { t } = useTranslation();
   return (
     <FormField
@@ -14,6 +16,8 @@ export function CodeField(props) {
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus
+      onChangeText={(code) => codeSchema.isValidSync({ code }) && onComplete()}
+      onSubmitEditing={onComplete}
       {...props}
     />
   );

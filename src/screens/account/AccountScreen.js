@@ -2,12 +2,14 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  hasUnconfirmedEmail,
+  UnconfirmedEmailCard,
+} from '../../components/account/UnconfirmedEmailCard';
 import { Avatar } from '../../components/Avatar';
-import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -15,11 +17,13 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { useSession } from '../../services/providers/SessionProvider';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { username, email, isEmailVerified, hasPassword, createdAt } = useSession().user;
+  const { user } = useSession();
+  const { username, email, hasPassword, createdAt } = user;
 
   return (
     <Screen title={t('account.title')}>
@@ -34,15 +38,7 @@ export function AccountScreen({ navigation }) {
           </Text>
         </View>
       </View>
-      {email && !isEmailVerified && (
-        <Banner
-          message={t('account.confirmEmail.prompt')}
-          action={{
-            label: t('account.confirm'),
-            onPress: () => navigation.navigate('ConfirmEmail'),
-          }}
-        />
-      )}
+      {hasUnconfirmedEmail(user) && <UnconfirmedEmailCard />}
       <ListGroup>
         <ListRow
           icon={AtSign}
@@ -72,12 +68,7 @@ export function AccountScreen({ navigation }) {
           label={t('account.publicProfile')}
           onPress={() => navigation.navigate('Profile', { username })}
         />
-        <ListRow
-          icon={Trash2}
-          label={t('account.deletion.title')}
-          isDestructive
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <DeleteAccountRow />
       </ListGroup>
     </Screen>
   );

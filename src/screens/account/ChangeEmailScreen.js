@@ -57,6 +57,8 @@ export function ChangeEmailScreen({ navigation }) {
         <EmailField
           control={form.control}
           label={t('account.fields.newEmail')}
+          hint={email && t('account.changeEmail.current', { email })}
+          autoFocus
           enterKeyHint={hasPassword ? 'next' : 'send'}
           submitBehavior="submit"
           onSubmitEditing={hasPassword ? () => form.setFocus('currentPassword') : form.submit}

@@ -40,6 +40,7 @@ export function ChangePasswordScreen({ navigation }) {
             control={form.control}
             name="currentPassword"
             label={t('account.fields.currentPassword')}
+            autoFocus
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('newPassword')}
@@ -50,6 +51,7 @@ export function ChangePasswordScreen({ navigation }) {
           name="newPassword"
           label={t('account.fields.newPassword')}
           isNew
+          autoFocus={!hasPassword}
           enterKeyHint="done"
           onSubmitEditing={form.submit}
         />

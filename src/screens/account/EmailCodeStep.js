@@ -17,7 +17,7 @@ export function EmailCodeStep({ email, onSubmit, ...stepProps }) {
       submitLabel={t('account.confirm')}
       {...stepProps}
     >
-      <CodeField control={form.control} onSubmitEditing={form.submit} />
+      <CodeField control={form.control} onComplete={form.submit} />
     </CodeStep>
   );
 }

@@ -5,7 +5,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Shield from 'lucide-react-native/icons/shield';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { Fact, FactList } from './FactList';
 import { useAdPrivacyOptions } from './useAdPrivacyOptions';
 
@@ -51,12 +51,7 @@ export function PrivacyScreen({ navigation }) {
           label={t('account.exportLinks')}
           onPress={() => navigation.navigate('ImportExport')}
         />
-        <ListRow
-          icon={Trash2}
-          label={t('account.deletion.title')}
-          isDestructive
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <DeleteAccountRow />
       </ListGroup>
     </Screen>
   );

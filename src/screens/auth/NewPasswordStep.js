@@ -28,7 +28,7 @@ export function NewPasswordStep({ email, ...stepProps }) {
       submitLabel={t('account.reset.submit')}
       {...stepProps}
     >
-      <CodeField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
+      <CodeField control={form.control} onComplete={() => form.setFocus('password')} />
       <PasswordField
         control={form.control}
         name="password"

@@ -32,7 +32,7 @@ export function UsernameScreen() {
         </Text>
         {email && (
           <View>
-            <Text color="textSecondary">{t('account.username.signedInAs')}</Text>
+            <Text color="textSecondary">{t('account.username.newAccount')}</Text>
             <Text variant="heading" isLtr>
               {email}
             </Text>
@@ -41,7 +41,7 @@ export function UsernameScreen() {
         <Button
           variant="text"
           isCompact
-          label={t('account.username.goBack')}
+          label={t('account.username.startOver')}
           style={styles.backButton}
           onPress={() => signOut()}
         />

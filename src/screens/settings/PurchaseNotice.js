@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 
 const NOTICES_BY_STATUS = {
-  verifying: { key: 'business.purchase.verifying', tone: 'neutral', icon: Clock },
-  pending: { key: 'business.purchase.pending', tone: 'neutral', icon: Clock },
-  cancelled: { key: 'business.purchase.cancelled', tone: 'neutral', icon: Info },
-  nothingToRestore: { key: 'business.purchase.nothingToRestore', tone: 'neutral', icon: Info },
-  refunded: { key: 'business.purchase.refunded', tone: 'neutral', icon: Info },
-  unverified: { key: 'business.purchase.unverified', tone: 'warning' },
-  purchaseFailed: { key: 'business.purchase.failed', tone: 'danger' },
-  restoreFailed: { key: 'business.purchase.restoreFailed', tone: 'danger' },
-  invalid: { key: 'business.purchase.invalid', tone: 'danger' },
+  verifying: { key: 'settings.purchase.verifying', tone: 'neutral', icon: Clock },
+  pending: { key: 'settings.purchase.pending', tone: 'neutral', icon: Clock },
+  cancelled: { key: 'settings.purchase.cancelled', tone: 'neutral', icon: Info },
+  nothingToRestore: { key: 'settings.purchase.nothingToRestore', tone: 'neutral', icon: Info },
+  refunded: { key: 'settings.purchase.refunded', tone: 'neutral', icon: Info },
+  unverified: { key: 'settings.purchase.unverified', tone: 'warning' },
+  purchaseFailed: { key: 'settings.purchase.failed', tone: 'danger' },
+  restoreFailed: { key: 'settings.purchase.restoreFailed', tone: 'danger' },
+  invalid: { key: 'settings.purchase.invalid', tone: 'danger' },
 };
 const OFFLINE_NOTICE = { key: 'errors.offline', tone: 'neutral', icon: WifiOff };
-const NO_PRICE_NOTICE = { key: 'business.purchase.noPrice', tone: 'neutral', icon: Info };
+const NO_PRICE_NOTICE = { key: 'settings.purchase.noPrice', tone: 'neutral', icon: Info };
 
 function selectNotice({ status, isOnline, isPriceMissing }) {
   if (!isOnline && status !== 'unverified') {

@@ -24,9 +24,9 @@ function AdFreePanel() {
   return (
     <HeroPanel accessible role="status" style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="subtitle">{t('business.removeAds.ownedTitle')}</Text>
+        <Text variant="subtitle">{t('settings.removeAds.ownedTitle')}</Text>
         <Text variant="caption" color="textSecondary">
-          {t('business.removeAds.ownedMessage')}
+          {t('settings.removeAds.ownedMessage')}
         </Text>
       </View>
       <Icon icon={CircleCheck} color="primary" size={28} />
@@ -50,7 +50,7 @@ function PurchaseAction({ productQuery, isOnline }) {
       <Button
         isCompact
         label={price}
-        aria-label={t('business.removeAds.buy', { price })}
+        aria-label={t('settings.removeAds.buy', { price })}
         isDisabled={!isOnline}
         style={styles.action}
         onPress={buy}
@@ -89,14 +89,14 @@ function OfferPanel() {
       <View style={styles.row}>
         <View style={styles.labels}>
           <Text role="heading" variant="subtitle">
-            {t('business.removeAds.title')}
+            {t('settings.removeAds.title')}
           </Text>
           <View style={styles.terms}>
             <Text variant="caption" color="textSecondary">
-              {`${t('business.removeAds.payOnce')} ·`}
+              {`${t('settings.removeAds.payOnce')} ·`}
             </Text>
             <CaptionLink
-              label={t('business.removeAds.restore')}
+              label={t('settings.removeAds.restore')}
               disabled={!isOnline || BUSY_STATUSES.includes(status)}
               style={styles.restore}
               onPress={restore}

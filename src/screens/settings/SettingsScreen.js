@@ -4,12 +4,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Mail from 'lucide-react-native/icons/mail';
 import Shield from 'lucide-react-native/icons/shield';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import {
+  hasUnconfirmedEmail,
+  UnconfirmedEmailCard,
+} from '../../components/account/UnconfirmedEmailCard';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -36,16 +38,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen variant="tab" title={t('common.tabs.settings')}>
       <AccountCard user={user} onPress={() => navigation.navigate('Account')} />
-      {user.email && !user.isEmailVerified && (
-        <Banner
-          icon={Mail}
-          message={t('account.confirmEmail.prompt')}
-          action={{
-            label: t('account.confirm'),
-            onPress: () => navigation.navigate('ConfirmEmail'),
-          }}
-        />
-      )}
+      {hasUnconfirmedEmail(user) && <UnconfirmedEmailCard />}
       <RemoveAdsCard />
       <ListGroup>
         <SwitchRow

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
+export const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
 const POLL_INTERVAL_MS = 250;
 const START_TIMEOUT_MS = 180_000;
 

@@ -14,7 +14,7 @@ test.each([
   [/^Password/, 'ChangePassword'],
   ['View public profile', 'Profile'],
   ['Delete account', 'DeleteAccount'],
-  ['Confirm', 'ConfirmEmail'],
+  ['Change e-mail', 'ChangeEmail'],
 ])('the button %s opens %s', async (name, expectedRoute) => {
   const profileApi = { 'GET /users/:name': NO_REPLY, 'GET /users/:name/posts': NO_REPLY };
   const { user } = await renderAccount({ isEmailVerified: false }, profileApi);

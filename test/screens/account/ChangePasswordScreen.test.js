@@ -22,7 +22,7 @@ test('saving sends both passwords', async () => {
   ]);
 });
 
-test('a wrong current password says so', async () => {
+test('a wrong current password shows an error', async () => {
   const refusal = refuse(422, 'wrong_password', { field: 'currentPassword' });
   const { user } = await renderChangePassword(refusal);
 

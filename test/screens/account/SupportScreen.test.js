@@ -20,7 +20,7 @@ test('a sent message is confirmed', async () => {
   expect(getRequestBodies(api, 'POST /support')).toEqual([{ message: MESSAGE }]);
 });
 
-test('Done closes the screen without a question', async () => {
+test('Done closes the screen without a confirmation', async () => {
   const { user } = await renderSupport();
   await submitForm(user, { Message: MESSAGE }, 'Send message');
 
@@ -46,7 +46,7 @@ test('a failed call keeps the message', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
 });
 
-test('leaving with a typed message asks first', async () => {
+test('leaving with a typed message asks for confirmation', async () => {
   const { user } = await renderSupport();
 
   await submitForm(user, { Message: MESSAGE }, 'Back');

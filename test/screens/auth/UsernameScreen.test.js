@@ -24,7 +24,7 @@ test('a saved username opens Shorten', async () => {
   expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
 });
 
-test('a taken username says so', async () => {
+test('a taken username shows an error', async () => {
   const { user } = await renderUsername(refuse(409, 'username_taken', { field: 'username' }));
 
   await submitForm(user, { Username: 'ana' }, 'Continue');
@@ -40,10 +40,10 @@ test('an invalid username states the rule', async () => {
   expect(await screen.findByText('Use 3–20 characters: a–z, 0–9 and _')).toBeOnTheScreen();
 });
 
-test('going back returns to Sign-in', async () => {
+test('Start over returns to Sign-in', async () => {
   const { user } = await renderUsername();
 
-  await user.press(screen.getByRole('button', { name: 'Not right? Go back' }));
+  await user.press(screen.getByRole('button', { name: 'Wrong address? Start over' }));
 
   expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
 });

@@ -57,6 +57,12 @@ test.each([
   expect(screen.queryAllByText('Your e-mail isn’t confirmed yet.')).toHaveLength(expectedCount);
 });
 
+test('the tab announces an unconfirmed address', async () => {
+  await renderApp({ member: buildUser({ isEmailVerified: false }) });
+
+  expect(screen.getByHintText('Your e-mail isn’t confirmed yet.')).toHaveTextContent('Settings');
+});
+
 describe('Sign out', () => {
   test('revokes the token', async () => {
     const { api, user } = await renderApp({ route: 'Settings' });
