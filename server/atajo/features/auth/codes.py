@@ -12,6 +12,7 @@ from atajo.core.errors import InvalidInputError
 from atajo.core.rate_limits import enforce_rate_limit
 from atajo.core.settings import Settings
 from atajo.features.auth.limits import CODE_REQUESTS
+from atajo.features.auth.locks import lock_user
 from atajo.features.mail.outbox import enqueue_member_mail
 from atajo.models.auth import CodePurpose, VerificationCode
 from atajo.models.user import User
@@ -24,8 +25,7 @@ def request_code(
     session: Session, settings: Settings, user: User, purpose: CodePurpose, email: str
 ) -> None:
     enforce_rate_limit(session, settings, CODE_REQUESTS, f"{purpose}:{user.id}")
-    # The lock serializes concurrent requests, which replace the same code row.
-    session.refresh(user, with_for_update={"key_share": True})
+    lock_user(session, user)
     issue_code(session, settings, user, purpose, email)
     session.commit()
 
@@ -52,11 +52,14 @@ def redeem_code(
     session: Session, settings: Settings, user: User, purpose: CodePurpose, code: str
 ) -> str:
     """Delete the code in the caller's transaction, and return the address that received it."""
+    lock_user(session, user)
     row = session.get(VerificationCode, (user.id, purpose), with_for_update=True)
     if (
         row is None
         or row.expires_at <= get_current_time()
         or row.attempt_count >= MAX_ATTEMPT_COUNT
+        # A request that overlapped a change of address mailed its code to the previous one.
+        or (purpose != CodePurpose.CHANGE_EMAIL and row.email != user.email)
     ):
         raise create_expired_code_error()
     if not hmac.compare_digest(row.code_hash, hash_code(settings, code)):

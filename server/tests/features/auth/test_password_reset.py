@@ -2,10 +2,16 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
 import pytest
+from sqlalchemy import text
 
-from atajo.features.auth.codes import CODE_LIFETIME, MAX_ATTEMPT_COUNT
+from atajo.features.auth.codes import (
+    CODE_LIFETIME,
+    MAX_ATTEMPT_COUNT,
+    request_code,
+    revoke_user_codes,
+)
 from atajo.features.auth.limits import CODE_REQUESTS
-from atajo.models.auth import Identity
+from atajo.models.auth import CodePurpose, Identity
 from tests.accounts import (
     EMAIL,
     NEW_PASSWORD,
@@ -19,6 +25,7 @@ from tests.accounts import (
     sign_up,
 )
 from tests.factories import create_auth_headers, save_row
+from tests.waiting import wait_until
 
 
 def request_reset(client):
@@ -28,6 +35,13 @@ def request_reset(client):
 def confirm_reset(client, code, password=NEW_PASSWORD):
     body = {"email": EMAIL, "code": code, "password": password}
     return client.post("/api/auth/password-reset/confirm", json=body)
+
+
+def is_blocking_another_session(session):
+    query = (
+        "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+    )
+    return session.connection().scalar(text(query))
 
 
 @pytest.fixture
@@ -71,6 +85,27 @@ def test_concurrent_uses_of_a_code_succeed_once(client, code):
         status_codes = executor.map(lambda _: confirm_reset(client, code).status_code, range(4))
 
     assert sorted(status_codes) == [200, 422, 422, 422]
+
+
+def test_reset_waits_for_a_concurrent_password_change(client, session, member, code):
+    # `session` takes the locks of a password change, in the same order.
+    session.refresh(member, with_for_update={"key_share": True})
+    with ThreadPoolExecutor() as executor:
+        reset = executor.submit(confirm_reset, client, code)
+        wait_until(lambda: is_blocking_another_session(session))
+        revoke_user_codes(session, member)
+        session.commit()
+
+    assert get_error(reset.result()) == (422, "code_expired")
+
+
+def test_code_mailed_to_a_previous_address_is_rejected(client, session, settings, member):
+    """A request that overlaps a change of address can issue such a code."""
+    request_code(session, settings, member, CodePurpose.RESET_PASSWORD, "old@example.com")
+
+    response = confirm_reset(client, read_mailed_code(session, "old@example.com"))
+
+    assert get_error(response) == (422, "code_expired")
 
 
 def test_code_expires_after_its_lifetime(client, code, clock):
