@@ -26,7 +26,9 @@ MAX_POSTPONEMENT = timedelta(hours=1)
 
 def select_eligible_links() -> SelectOfScalar[Link]:
     is_recent = col(LinkCounter.last_clicked_at) > get_current_time() - RECENT_CLICK_AGE
-    return select(Link).join(LinkCounter).where(is_recent, IS_AVAILABLE)
+    # Only a check can detect a recovery, so a marked link needs no recent click.
+    is_marked = col(Link.broken_at).is_not(None)
+    return select(Link).join(LinkCounter).where(is_recent | is_marked, IS_AVAILABLE)
 
 
 def schedule_checks(context: AppContext) -> None:

@@ -5,7 +5,12 @@ from sqlmodel import select
 
 from atajo.adapters.page_fetcher import FetchedPage, FetchError, UnknownHostError
 from atajo.core.clock import get_current_time
-from atajo.features.destination_checks.jobs import HOST_LIMIT, run_due_checks, schedule_checks
+from atajo.features.destination_checks.jobs import (
+    HOST_LIMIT,
+    RECENT_CLICK_AGE,
+    run_due_checks,
+    schedule_checks,
+)
 from atajo.models.link import LinkCounter
 from atajo.models.mail import OutgoingMail
 from tests.factories import create_link, save_row
@@ -97,6 +102,15 @@ def test_owner_gets_one_mail_that_names_link(session, member, link, check_daily)
 
 def test_recovery_clears_mark(session, link, check_daily):
     check_daily(NOT_FOUND, NOT_FOUND, OK)
+
+    assert not is_broken(session, link)
+
+
+def test_recovery_clears_mark_of_idle_link(session, link, check_daily, time_machine):
+    check_daily(NOT_FOUND, NOT_FOUND)
+    time_machine.shift(RECENT_CLICK_AGE)
+
+    check_daily(OK)
 
     assert not is_broken(session, link)
 
