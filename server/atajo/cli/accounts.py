@@ -2,11 +2,12 @@
 
 import typer
 
-from atajo.cli.environment import open_session
+from atajo.cli.environment import open_context, open_session
 from atajo.features.deletion.service import cancel_deletion
 from atajo.features.moderation.enforcement import set_user_suspended
 from atajo.features.support import service as support
 from atajo.features.users.lookup import get_user_by_identifier
+from atajo.features.users.recovery import recover_account
 
 commands = typer.Typer()
 
@@ -33,6 +34,14 @@ def cancel_user_deletion(user: str) -> None:
     with open_session() as session:
         cancel_deletion(session, get_user_by_identifier(session, user))
     typer.echo(f"Cancelled the deletion of {user}.")
+
+
+@commands.command("recover-account")
+def recover_user_account(user: str, email: str) -> None:
+    """Give an account the address EMAIL, and revoke its password and sessions."""
+    with open_context() as context, context.open_session() as session:
+        recover_account(session, context.settings, get_user_by_identifier(session, user), email)
+    typer.echo(f"{email} can now reset the password of {user}.")
 
 
 @commands.command("list-tickets")

@@ -1,4 +1,3 @@
-import secrets
 from datetime import timedelta
 from urllib.parse import urlsplit
 
@@ -9,6 +8,7 @@ from atajo.core.clock import get_current_time
 from atajo.core.hostnames import get_host_suffixes
 from atajo.features.auth.passwords import hash_password
 from atajo.features.clicks.storage import store_clicks
+from atajo.features.domains.service import generate_verify_token
 from atajo.features.geoip.jobs import update_outdated_ranges
 from atajo.features.previews.service import Preview, apply_preview
 from atajo.features.previews.thumbnails import create_thumbnail
@@ -79,7 +79,7 @@ def add_domains(session: Session, owner: User) -> None:
             Domain(
                 owner_id=owner.id,
                 hostname=hostname,
-                verify_token=secrets.token_hex(12),
+                verify_token=generate_verify_token(),
                 verified_at=get_current_time() if is_verified else None,
                 is_routed=is_verified,
                 # The fake DNS has no records for these, so they are never rechecked.

@@ -2,16 +2,14 @@ import secrets
 from collections.abc import Sequence
 from datetime import timedelta
 
+from sqlalchemy import exists
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, select
 
-from atajo.core.clock import get_current_time
 from atajo.core.errors import ConflictError, InvalidInputError, NotFoundError
-from atajo.core.notifications import notify_all_links_changed
-from atajo.core.urls import parse_web_address
 from atajo.features.domains.hostnames import HOSTNAME_FIELD, parse_custom_hostname
 from atajo.features.links.queries import match_owned_links
-from atajo.models.domain import Domain, DomainStatus
+from atajo.models.domain import Domain
 from atajo.models.link import Link
 from atajo.models.service_host import ServiceHost
 from atajo.models.user import User
@@ -28,7 +26,7 @@ def add_domain(session: Session, owner: User, hostname_text: str) -> Domain:
     verified_domain = find_verified_domain(session, hostname)
     if verified_domain and verified_domain.owner_id != owner.id:
         raise create_domain_taken_error(hostname)
-    domain = Domain(owner_id=owner.id, hostname=hostname, verify_token=secrets.token_hex(12))
+    domain = Domain(owner_id=owner.id, hostname=hostname, verify_token=generate_verify_token())
     domain.schedule(FIRST_CHECK_DELAY)
     session.add(domain)
     try:
@@ -38,6 +36,10 @@ def add_domain(session: Session, owner: User, hostname_text: str) -> Domain:
         message = f"The member has already added {hostname}."
         raise ConflictError("domain_already_added", message, HOSTNAME_FIELD) from error
     return domain
+
+
+def generate_verify_token() -> str:
+    return secrets.token_hex(12)
 
 
 def create_domain_taken_error(hostname: str) -> ConflictError:
@@ -82,18 +84,18 @@ def remove_domain(session: Session, owner: User, domain_id: int) -> None:
     session.commit()
 
 
-def set_domain_suspended(session: Session, hostname_text: str, is_suspended: bool) -> None:
-    hostname = parse_web_address(hostname_text, "hostname").hostname
-    domain = find_verified_domain(session, hostname)
-    if domain is None:
-        raise NotFoundError("domain_not_found", f"No account has verified {hostname}.")
-    domain.suspended_at = get_current_time() if is_suspended else None
-    notify_all_links_changed(session)
-    session.commit()
+def list_serving_domains(session: Session, hostname: str) -> Sequence[Domain]:
+    """Return the verified claim to `hostname`, and each released claim that still has links."""
+    has_links = exists().where(
+        col(Link.domain) == hostname,
+        col(Link.owner_id) == Domain.owner_id,
+        col(Link.deleted_at).is_(None),
+    )
+    is_serving = col(Domain.verified_at).is_not(None) | has_links
+    return session.exec(select(Domain).where(Domain.hostname == hostname, is_serving)).all()
 
 
 def is_certificate_allowed(session: Session, hostname: str) -> bool:
     if session.get(ServiceHost, hostname):
         return True
-    domain = find_verified_domain(session, hostname)
-    return domain is not None and domain.status == DomainStatus.VERIFIED
+    return any(domain.suspended_at is None for domain in list_serving_domains(session, hostname))

@@ -19,6 +19,7 @@ from atajo.features.auth.emails import (
     normalize_email,
 )
 from atajo.features.auth.limits import PASSWORD_ATTEMPTS
+from atajo.features.auth.locks import lock_user
 from atajo.features.auth.passwords import hash_password, validate_password, verify_password
 from atajo.features.auth.sessions import revoke_user_sessions
 from atajo.features.mail.outbox import enqueue_member_mail
@@ -27,7 +28,7 @@ from atajo.models.auth import CodePurpose
 from atajo.models.user import User
 
 USERNAME_PATTERN = re.compile(r"[a-z0-9_]{3,20}")
-# Posts under these names would pass for ours.
+# A post under one of these usernames would impersonate the service.
 RESERVED_USERNAMES = {"admin", "atajo", "support"}
 
 
@@ -92,6 +93,12 @@ def request_email_change(
 
 def change_email(session: Session, settings: Settings, user: User, code: str) -> None:
     email = redeem_code(session, settings, user, CodePurpose.CHANGE_EMAIL, code)
+    replace_email(session, settings, user, email)
+    session.commit()
+
+
+def replace_email(session: Session, settings: Settings, user: User, email: str) -> None:
+    """Make `email` the confirmed address of the locked `user`, and notify the previous one."""
     if user.email_verified_at:
         parameters = {"email": email, "contact_email": settings.contact_email}
         enqueue_member_mail(session, user, "email_changed", parameters)
@@ -99,15 +106,14 @@ def change_email(session: Session, settings: Settings, user: User, code: str) ->
     user.email = email
     user.email_verified_at = get_current_time()
     flush_user_email(session, user)
-    session.commit()
 
 
 def require_current_password(
     session: Session, settings: Settings, user: User, password: str
 ) -> None:
     enforce_rate_limit(session, settings, PASSWORD_ATTEMPTS, str(user.id))
-    # A reset may have replaced the password since `user` was read. The lock makes later ones wait.
-    session.refresh(user, with_for_update={"key_share": True})
+    # A reset may have replaced the password since `user` was read.
+    lock_user(session, user)
     if user.password_hash and not verify_password(user.password_hash, password):
         raise InvalidInputError(
             "wrong_password", "currentPassword is wrong.", {"field": "currentPassword"}
