@@ -35,7 +35,7 @@ const JWT_PATTERN = /eyJ[\w-]+\.[\w-]+\./;
  * True for a sign-in, reset or signed link, or one into a private network. A false positive
  * costs one tap, whereas a false negative puts a secret behind a six-character slug.
  */
-export function looksPrivate(url) {
+export function isLikelyPrivateUrl(url) {
   const { hasCredentials, host, resource } = splitUrl(url);
   const subdomain = host.split('.').slice(0, -2).join('.');
   const route = resource.replace(/\?[^#]*/, '');

@@ -1,4 +1,4 @@
-import { looksPrivate } from '../../src/utils/privateUrls';
+import { isLikelyPrivateUrl } from '../../src/utils/privateUrls';
 
 test.each([
   'https://example.com/login',
@@ -23,7 +23,7 @@ test.each([
   'http://printer.local/status',
   'https://wiki.corp.internal',
 ])('%s looks private', (url) => {
-  expect(looksPrivate(url)).toBe(true);
+  expect(isLikelyPrivateUrl(url)).toBe(true);
 });
 
 test.each([
@@ -34,5 +34,5 @@ test.each([
   'https://10.example.com',
   'http://172.32.1.1',
 ])('%s looks public', (url) => {
-  expect(looksPrivate(url)).toBe(false);
+  expect(isLikelyPrivateUrl(url)).toBe(false);
 });

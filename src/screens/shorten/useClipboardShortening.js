@@ -6,7 +6,7 @@ import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useDeleteLink, useLookUpUrl } from '../../services/queries/links';
 import { useHasShortLinkHost } from '../../services/queries/useHasShortLinkHost';
-import { looksPrivate } from '../../utils/privateUrls';
+import { isLikelyPrivateUrl } from '../../utils/privateUrls';
 import { useClipboardUrl } from './useClipboardUrl';
 
 /** Shortens a copied URL, unless the form has a draft or `hasOtherSource()` is true. */
@@ -34,9 +34,9 @@ export function useClipboardShortening(shortener, hasOtherSource) {
     }
   }
 
-  /** The URL stays on the phone until the member taps Shorten. */
-  function offerPrivateUrl(url) {
-    // A short link such as /invite only looks private.
+  /** `url` is not sent to the server until the member taps Shorten. */
+  function fillPrivateUrl(url) {
+    // A short URL such as /invite is a false positive.
     if (!hasShortLinkHost(url) && isScreenIdle()) {
       shortener.fillUrl(url);
       shortener.showNotice(t('links.clipboard.looksPrivate'));
@@ -57,8 +57,8 @@ export function useClipboardShortening(shortener, hasOtherSource) {
   }
 
   async function handleUrl(url) {
-    if (looksPrivate(url)) {
-      offerPrivateUrl(url);
+    if (isLikelyPrivateUrl(url)) {
+      fillPrivateUrl(url);
       return true;
     }
     try {
@@ -68,7 +68,7 @@ export function useClipboardShortening(shortener, hasOtherSource) {
       if (error.code === 'daily_limit_reached') {
         shortener.showNotice(getErrorMessage(error));
       }
-      // Only a refusal of the URL itself is final.
+      // Only a 422 concerns `url` itself. After any other error, the next focus retries.
       return error.status === 422;
     }
   }
