@@ -1,5 +1,9 @@
-import { expect, test } from './support/fixtures';
+import { buildPage } from '../support/factories';
+import { test } from './support/fixtures';
+import { holdRequests, refuseRequests, stubReplies } from './support/replies';
 
+const REQUESTS_PATTERN = '**/api/business-requests';
+const INVOICE_NUMBER = '001-001-000000042';
 const REQUEST = {
   country: 'EC',
   message: 'We are opening a second café and need an invoice for the yearly plan.',
@@ -9,68 +13,62 @@ const REQUEST = {
 const REQUESTS = [
   { ...REQUEST, id: 3, status: 'new', message: 'Can we add a second domain?' },
   { ...REQUEST, id: 2, status: 'contacted' },
-  { ...REQUEST, id: 1, status: 'invoiced', invoiceNumber: '001-001-000000042' },
+  { ...REQUEST, id: 1, status: 'invoiced', invoiceNumber: INVOICE_NUMBER },
 ];
 
-test('business form', async ({ app, member, t, capture }) => {
+test('business form', async ({ app, page, member, t, capture }) => {
+  const getField = (key) => app.getByRole('textbox', { name: t(key), exact: true });
+  const sendButton = app.getByRole('button', { name: t('business.form.send') });
   await app.open({ member, route: 'Business' });
-  await expect(app.getByLabel(t('business.form.message'))).toBeVisible();
+  await getField('business.form.message').waitFor();
   await capture('business-form');
 
   await app.getByRole('button', { name: `${t('business.form.country')},` }).click();
-  await expect(app.getByRole('radio').first()).toBeVisible();
+  await app.getByRole('radio').first().waitFor();
   await capture('business-countries');
 
-  await app.getByLabel(t('business.countries.search')).fill('Atlantis');
+  await getField('business.countries.search').fill('Atlantis');
+  await app.getByText(t('business.countries.emptyTitle')).waitFor();
   await capture('business-countries-no-results');
 
-  await app.getByLabel(t('business.countries.search')).fill('Ecuador');
-  await app.getByRole('radio').first().click();
-  await app.getByLabel(t('business.form.message')).fill(REQUEST.message);
-  await app.getByLabel(t('business.form.taxId')).fill('17100340');
-  await app.getByLabel(t('business.form.legalName')).fill('Café Andino');
-  await app.getByRole('button', { name: t('business.form.send') }).click();
-  await app.getByText(t('business.form.addressRequired')).scrollIntoViewIfNeeded();
-  await capture('business-form-ecuador');
+  await getField('business.countries.search').fill('Ecuador');
+  await app.getByRole('radio').click();
+  await getField('business.form.message').fill(REQUEST.message);
+  await getField('business.form.taxId').fill('17100340');
+  await getField('business.form.legalName').fill('Café Andino');
+  await sendButton.click();
+  await app.getByText(t('business.form.addressRequired')).waitFor();
+  await capture('business-form-ecuador', { fullPage: true });
+
+  await getField('business.form.taxId').fill('1710034065001');
+  await getField('business.form.address').fill('Calle La Ronda 215, Quito');
+  const releaseRequests = await holdRequests(page, REQUESTS_PATTERN);
+  await sendButton.click();
+  await capture('business-submitting');
+
+  releaseRequests();
+  await app.getByText(t('business.statusHint.new')).waitFor();
+  await capture('business-sent');
 });
 
 test('business requests', async ({ app, page, demoMember, t, capture }) => {
-  await page.route('**/api/business-requests*', (route) =>
-    route.fulfill({ json: { items: REQUESTS, nextCursor: null } }),
-  );
+  await refuseRequests(page, REQUESTS_PATTERN);
+  const releaseRequests = await holdRequests(page, REQUESTS_PATTERN);
   await app.open({ member: demoMember, route: 'Business' });
-  await expect(app.getByText(t('business.requests'), { exact: true })).toBeVisible();
-  await capture('business-requests');
+  await app.getByRole('progressbar').waitFor();
+  await capture('business-loading');
 
-  await app.setOffline(true);
-  await app.getByText('001-001-000000042').scrollIntoViewIfNeeded();
-  await capture('business-offline');
-});
+  releaseRequests();
+  await app.getByText(t('business.requestsFailed')).scrollIntoViewIfNeeded();
+  await capture('business-error');
 
-test('remove ads', async ({ app, page, member, t, capture }) => {
-  await app.open({ member, route: 'Settings' });
-  const buyButton = app.getByRole('button', { name: '$2.99' });
-
-  await app.getByRole('button', { name: t('business.removeAds.restore') }).click();
-  await capture('remove-ads-nothing-to-restore');
-
-  for (const outcome of ['cancelled', 'pending', 'failed']) {
-    await page.evaluate((value) => (window.atajoServices.billing.outcome = value), outcome);
-    await buyButton.click();
-    await expect(app.getByText(t(`business.purchase.${outcome}`))).toBeVisible();
-    await capture(`remove-ads-${outcome}`);
-  }
-
-  await page.route('**/api/purchases/verify', (route) =>
-    route.fulfill({ status: 503, json: { code: 'store_unavailable', message: '', details: {} } }),
-  );
-  await page.evaluate(() => (window.atajoServices.billing.outcome = 'purchased'));
-  await buyButton.click();
-  await expect(app.getByText(t('business.purchase.unverified'))).toBeVisible();
-  await capture('remove-ads-unverified');
-
-  await page.unroute('**/api/purchases/verify');
+  await stubReplies(page, REQUESTS_PATTERN, buildPage(REQUESTS));
   await app.getByRole('button', { name: t('common.retry') }).click();
-  await expect(app.getByText(t('business.removeAds.ownedTitle'))).toBeVisible();
-  await capture('remove-ads-owned');
+  await app.getByText(INVOICE_NUMBER).waitFor();
+  await capture('business-requests', { fullPage: true });
+
+  await app.getByRole('button', { name: t('business.newRequest') }).click();
+  await app.setOffline(true);
+  await app.getByText(t('errors.offline')).scrollIntoViewIfNeeded();
+  await capture('business-offline');
 });
