@@ -2,7 +2,7 @@ import logging
 
 import httpx
 
-from atajo.adapters.apple_tokens import sign_apple_token
+from atajo.adapters.apple_tokens import load_apple_key
 from atajo.adapters.sign_in.id_tokens import IdTokenVerifier, create_token_error, get_verified_email
 from atajo.adapters.sign_in.protocol import PlatformCredential, PlatformIdentity
 from atajo.core.settings.accounts import AppleSignInSettings
@@ -17,6 +17,7 @@ class AppleIdentityProvider:
     def __init__(self, settings: AppleSignInSettings, http_client: httpx.Client) -> None:
         self.settings = settings
         self.http_client = http_client
+        self.key = load_apple_key(settings.key_id, settings.private_key, "APPLE_PRIVATE_KEY")
         self.verifier = IdTokenVerifier(
             http_client, f"{APPLE_ORIGIN}/auth/keys", ISSUERS, [settings.client_id]
         )
@@ -44,6 +45,6 @@ class AppleIdentityProvider:
     def post_form(self, path: str, form: dict[str, str]) -> httpx.Response:
         settings = self.settings
         claims = {"iss": settings.team_id, "sub": settings.client_id, "aud": APPLE_ORIGIN}
-        client_secret = sign_apple_token(settings.private_key, settings.key_id, claims)
+        client_secret = self.key.sign_token(claims)
         form = {**form, "client_id": settings.client_id, "client_secret": client_secret}
         return self.http_client.post(APPLE_ORIGIN + path, data=form).raise_for_status()

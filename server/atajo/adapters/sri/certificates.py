@@ -9,7 +9,9 @@ from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from cryptography.hazmat.primitives.asymmetric.types import PrivateKeyTypes
 from cryptography.hazmat.primitives.serialization import load_der_private_key, pkcs12
 
-from atajo.core.errors import InvalidInputError
+from atajo.adapters.credentials import create_credential_error
+
+VARIABLE_NAME = "SRI_CERTIFICATE_FILE"
 
 
 @dataclass(frozen=True)
@@ -25,12 +27,16 @@ def load_signing_identity(p12_content: bytes, password: str) -> SigningIdentity:
         )
         keys = [first_key, *read_shrouded_keys(p12_content, password)]
     except ValueError as error:
-        raise create_certificate_error("is not a .p12 that this password opens") from error
+        raise create_credential_error(
+            VARIABLE_NAME, "is not a .p12 that SRI_CERTIFICATE_PASSWORD decrypts"
+        ) from error
     for certificate in filter(None, [first_certificate, *other_certificates]):
         for key in keys:
             if isinstance(key, RSAPrivateKey) and is_signing_pair(key, certificate):
                 return SigningIdentity(key, certificate)
-    raise create_certificate_error("holds no RSA key whose certificate allows signatures")
+    raise create_credential_error(
+        VARIABLE_NAME, "holds no RSA key whose certificate allows signatures"
+    )
 
 
 def read_shrouded_keys(p12_content: bytes, password: str) -> Iterator[PrivateKeyTypes]:
@@ -50,7 +56,3 @@ def is_signing_pair(key: RSAPrivateKey, certificate: x509.Certificate) -> bool:
         return certificate.extensions.get_extension_for_class(x509.KeyUsage).value.digital_signature
     except x509.ExtensionNotFound:
         return True
-
-
-def create_certificate_error(reason: str) -> InvalidInputError:
-    return InvalidInputError("certificate_invalid", f"SRI_CERTIFICATE_FILE {reason}.")

@@ -1,10 +1,8 @@
 """Purchase verification with the App Store and Google Play."""
 
-import json
 from collections.abc import Mapping
 
 import httpx
-from cryptography import x509
 
 from atajo.adapters.stores.app_store import AppStoreClient
 from atajo.adapters.stores.play import PlayClient
@@ -17,9 +15,7 @@ def create_store_clients(
 ) -> Mapping[str, StoreClient]:
     clients: dict[str, StoreClient] = {}
     if settings.appstore:
-        root = x509.load_der_x509_certificate(settings.appstore.root_certificate_file.read_bytes())
-        clients["ios"] = AppStoreClient(http_client, settings.appstore, root)
+        clients["ios"] = AppStoreClient(settings.appstore, http_client)
     if settings.play:
-        service_account = json.loads(settings.play.service_account_file.read_bytes())
-        clients["android"] = PlayClient(http_client, settings.play.package_name, service_account)
+        clients["android"] = PlayClient(settings.play, http_client)
     return clients

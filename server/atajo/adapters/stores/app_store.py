@@ -1,10 +1,11 @@
-from dataclasses import dataclass
+from pathlib import Path
 from typing import Any
 
 import httpx
 from cryptography import x509
 
-from atajo.adapters.apple_tokens import sign_apple_token
+from atajo.adapters.apple_tokens import load_apple_key
+from atajo.adapters.credentials import create_credential_error
 from atajo.adapters.stores.apple_jws import decode_signed_transaction
 from atajo.adapters.stores.protocol import (
     PurchaseState,
@@ -21,11 +22,21 @@ API_ORIGINS = {
 }
 
 
-@dataclass(frozen=True)
+def load_root_certificate(path: Path) -> x509.Certificate:
+    try:
+        return x509.load_der_x509_certificate(path.read_bytes())
+    except ValueError as error:
+        raise create_credential_error(
+            "APPSTORE_ROOT_CERTIFICATE_FILE", "is not a DER certificate"
+        ) from error
+
+
 class AppStoreClient:
-    http_client: httpx.Client
-    settings: AppStoreSettings
-    root_certificate: x509.Certificate
+    def __init__(self, settings: AppStoreSettings, http_client: httpx.Client) -> None:
+        self.settings = settings
+        self.http_client = http_client
+        self.key = load_apple_key(settings.key_id, settings.private_key, "APPSTORE_PRIVATE_KEY")
+        self.root_certificate = load_root_certificate(settings.root_certificate_file)
 
     def verify(self, product_id: str, purchase_token: str) -> StorePurchase:
         """The phone's token may predate a refund, so the state comes from Apple's API."""
@@ -52,7 +63,7 @@ class AppStoreClient:
     def fetch_token(self, transaction: dict[str, Any]) -> str:
         settings = self.settings
         claims = {"iss": settings.issuer_id, "aud": "appstoreconnect-v1", "bid": settings.bundle_id}
-        bearer_token = sign_apple_token(settings.private_key, settings.key_id, claims)
+        bearer_token = self.key.sign_token(claims)
         origin = API_ORIGINS[transaction["environment"]]
         try:
             response = self.http_client.get(

@@ -11,7 +11,9 @@ from atajo.adapters.stores.protocol import (
     create_invalid_purchase_error,
     create_store_unavailable_error,
 )
+from atajo.adapters.stores.service_accounts import load_service_account
 from atajo.core.clock import get_current_time
+from atajo.core.settings.billing import PlaySettings
 
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3/applications"
 TOKEN_URL = "https://oauth2.googleapis.com/token"
@@ -23,18 +25,17 @@ UNKNOWN_TOKEN_STATUS_CODES = (400, 404, 410)
 
 
 class PlayClient:
-    def __init__(
-        self, http_client: httpx.Client, package_name: str, service_account: dict[str, str]
-    ) -> None:
+    def __init__(self, settings: PlaySettings, http_client: httpx.Client) -> None:
         self.http_client = http_client
-        self.purchases_url = f"{API_URL}/{package_name}/purchases"
-        self.service_account = service_account
+        self.purchases_url = f"{API_URL}/{settings.package_name}/purchases"
+        self.service_account = load_service_account(settings.service_account_file)
         self.get_access_token = ttl_cache(ttl=CACHE_SECONDS)(self.fetch_access_token)
         self.get_voided_tokens = ttl_cache(ttl=CACHE_SECONDS)(self.fetch_voided_tokens)
 
     def verify(self, product_id: str, purchase_token: str) -> StorePurchase:
+        path = f"products/{product_id}/tokens/{quote(purchase_token, safe='')}"
         try:
-            response = self.get(f"products/{product_id}/tokens/{quote(purchase_token, safe='')}")
+            response = self.fetch_resource(path)
             if response.status_code in UNKNOWN_TOKEN_STATUS_CODES:
                 raise create_invalid_purchase_error(f"Google Play answered {response.status_code}")
             state = PURCHASE_STATES[response.raise_for_status().json()["purchaseState"]]
@@ -44,7 +45,7 @@ class PlayClient:
             raise create_store_unavailable_error(type(error).__name__) from None
         return StorePurchase(purchase_token, PurchaseState.REFUNDED if is_voided else state)
 
-    def get(self, path: str, parameters: dict[str, str] | None = None) -> httpx.Response:
+    def fetch_resource(self, path: str, parameters: dict[str, str] | None = None) -> httpx.Response:
         headers = {"Authorization": f"Bearer {self.get_access_token()}"}
         return self.http_client.get(
             f"{self.purchases_url}/{path}", params=parameters, headers=headers
@@ -55,7 +56,7 @@ class PlayClient:
         tokens: set[str] = set()
         parameters: dict[str, str] = {}
         while True:
-            page = self.get("voidedpurchases", parameters).raise_for_status().json()
+            page = self.fetch_resource("voidedpurchases", parameters).raise_for_status().json()
             tokens.update(purchase["purchaseToken"] for purchase in page.get("voidedPurchases", []))
             next_page_token = page.get("tokenPagination", {}).get("nextPageToken")
             if not next_page_token:
@@ -65,7 +66,7 @@ class PlayClient:
     def fetch_access_token(self) -> str:
         now = get_current_time()
         claims = {
-            "iss": self.service_account["client_email"],
+            "iss": self.service_account.email,
             "aud": TOKEN_URL,
             "scope": SCOPE,
             "iat": now,
@@ -73,7 +74,7 @@ class PlayClient:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self.service_account["private_key"], "RS256"),
+            "assertion": jwt.encode(claims, self.service_account.private_key, "RS256"),
         }
         response = self.http_client.post(TOKEN_URL, data=form)
         return str(response.raise_for_status().json()["access_token"])

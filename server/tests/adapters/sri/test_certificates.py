@@ -53,5 +53,5 @@ def test_load_signing_identity_rejects_file_without_signing_key():
 
 
 def test_load_signing_identity_rejects_wrong_password():
-    with pytest.raises(InvalidInputError, match="this password"):
+    with pytest.raises(InvalidInputError, match="SRI_CERTIFICATE_PASSWORD"):
         load_signing_identity(create_p12("Signer"), "wrong")
