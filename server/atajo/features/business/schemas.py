@@ -29,6 +29,8 @@ class BusinessRequestResponse(ApiModel):
     id: int
     country: str
     tax_id: str | None
+    legal_name: str | None
+    address: str | None
     message: str
     status: BusinessRequestStatus
     invoice_number: str | None

@@ -91,6 +91,14 @@ def test_list_requests_returns_own_requests_newest_first(member_client, session,
     assert [item["id"] for item in items] == [newer.id, older.id]
 
 
+def test_list_requests_returns_invoice_details(member_client, session, member):
+    request = create_business_request(session, member)
+
+    [item] = member_client.get(PATH).json()["items"]
+
+    assert (item["legalName"], item["address"]) == (request.legal_name, request.address)
+
+
 @pytest.mark.parametrize(
     ("status", "expected_status"), [("new", "contacted"), ("invoiced", "invoiced")]
 )
