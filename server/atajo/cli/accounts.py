@@ -1,11 +1,9 @@
-"""Commands for users and support tickets. USER is an e-mail address, a username or an ID."""
-
 import typer
 
+from atajo.cli.arguments import UserArgument
 from atajo.cli.environment import open_context, open_session
 from atajo.features.deletion.service import cancel_deletion
 from atajo.features.moderation.enforcement import set_user_suspended
-from atajo.features.support import service as support
 from atajo.features.users.lookup import get_user_by_identifier
 from atajo.features.users.recovery import recover_account
 
@@ -13,23 +11,23 @@ commands = typer.Typer()
 
 
 @commands.command("suspend-user")
-def suspend_user(user: str) -> None:
+def suspend_user(user: UserArgument) -> None:
     """Sign a user out, refuse their sign-in and stop their links."""
     with open_session() as session:
-        set_user_suspended(session, get_user_by_identifier(session, user), True)
+        set_user_suspended(session, get_user_by_identifier(session, user), is_suspended=True)
     typer.echo(f"Suspended {user}.")
 
 
 @commands.command("restore-user")
-def restore_user(user: str) -> None:
+def restore_user(user: UserArgument) -> None:
     """End a user's suspension."""
     with open_session() as session:
-        set_user_suspended(session, get_user_by_identifier(session, user), False)
+        set_user_suspended(session, get_user_by_identifier(session, user), is_suspended=False)
     typer.echo(f"Restored {user}.")
 
 
 @commands.command("cancel-deletion")
-def cancel_user_deletion(user: str) -> None:
+def cancel_user_deletion(user: UserArgument) -> None:
     """Restore an account that awaits erasure, with its links and posts."""
     with open_session() as session:
         cancel_deletion(session, get_user_by_identifier(session, user))
@@ -37,25 +35,8 @@ def cancel_user_deletion(user: str) -> None:
 
 
 @commands.command("recover-account")
-def recover_user_account(user: str, email: str) -> None:
+def recover_user_account(user: UserArgument, email: str) -> None:
     """Give an account the address EMAIL, and revoke its password and sessions."""
     with open_context() as context, context.open_session() as session:
         recover_account(session, context.settings, get_user_by_identifier(session, user), email)
     typer.echo(f"{email} can now reset the password of {user}.")
-
-
-@commands.command("list-tickets")
-def list_tickets() -> None:
-    """List the open support tickets."""
-    with open_session() as session:
-        for ticket, user in support.list_open_tickets(session):
-            # repr() keeps a user's control characters away from the terminal.
-            typer.echo(f"{ticket.id}\t{ticket.created_at:%F}\t{user.email}\t{ticket.message!r}")
-
-
-@commands.command("resolve-ticket")
-def resolve_ticket(ticket_id: int) -> None:
-    """Close a support ticket."""
-    with open_session() as session:
-        support.close_ticket(session, ticket_id)
-    typer.echo(f"Closed ticket {ticket_id}.")

@@ -7,11 +7,11 @@ import typer
 from sqlmodel import Session
 
 from atajo.adapters.sri.protocol import SriClient
+from atajo.cli.arguments import RowIdArgument
 from atajo.cli.environment import open_context, open_session
+from atajo.cli.output import print_row
 from atajo.core.errors import NotConfiguredError
-from atajo.core.schemas import MAX_BIGINT
 from atajo.core.settings.billing import IssuerSettings
-from atajo.features.business import service as business
 from atajo.features.invoices import corrections
 from atajo.features.invoices import service as invoices
 from atajo.features.invoices.files import build_invoice_files
@@ -19,7 +19,6 @@ from atajo.features.invoices.payment_methods import BANK_TRANSFER_CODE
 
 commands = typer.Typer()
 
-RequestId = Annotated[int, typer.Argument(min=1, max=MAX_BIGINT)]
 InvoiceNumber = Annotated[str, typer.Argument(help="Such as 001-001-000000123.")]
 
 
@@ -32,30 +31,9 @@ def open_invoicing() -> Iterator[tuple[Session, IssuerSettings, SriClient]]:
         yield session, issuer, sri_client
 
 
-def print_row(*fields: object) -> None:
-    typer.echo("\t".join("" if field is None else str(field) for field in fields))
-
-
-@commands.command("list-business-requests")
-def list_business_requests() -> None:
-    """List the business requests that are not invoiced."""
-    with open_session() as session:
-        for request, user in business.list_open_requests(session):
-            buyer = (request.country, request.tax_id, request.legal_name, user.email)
-            print_row(request.id, request.status, *buyer, repr(request.message))
-
-
-@commands.command("mark-contacted")
-def mark_contacted(request_id: RequestId) -> None:
-    """Show the member that the team has answered a business request."""
-    with open_session() as session:
-        business.mark_contacted(session, request_id)
-    typer.echo(f"Marked request {request_id} as contacted.")
-
-
 @commands.command("issue-invoice")
 def issue_invoice(
-    request_id: RequestId,
+    request_id: RowIdArgument,
     description: Annotated[str, typer.Option()],
     amount: Annotated[str, typer.Option(help="USD before IVA, such as 120.50.")],
     payment_code: Annotated[str, typer.Option(help="SRI's formaPago.")] = BANK_TRANSFER_CODE,

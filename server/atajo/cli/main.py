@@ -1,6 +1,17 @@
 import typer
 
-from atajo.cli import accounts, blocked_hosts, domains, geoip, invoices, migrate, moderation, serve
+from atajo.cli import (
+    accounts,
+    blocked_hosts,
+    business,
+    domains,
+    geoip,
+    invoices,
+    migrate,
+    moderation,
+    serve,
+    support,
+)
 
 app = typer.Typer(
     help="Run and operate the Atajo server.",
@@ -9,5 +20,16 @@ app = typer.Typer(
     # Typer's tracebacks can print local variables, which include secrets.
     pretty_exceptions_enable=False,
 )
-for module in (migrate, serve, geoip, accounts, moderation, blocked_hosts, domains, invoices):
+for module in (
+    migrate,
+    serve,
+    geoip,
+    accounts,
+    support,
+    moderation,
+    blocked_hosts,
+    domains,
+    business,
+    invoices,
+):
     app.add_typer(module.commands)

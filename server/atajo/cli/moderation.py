@@ -1,9 +1,8 @@
-from typing import Annotated
-
 import typer
 
+from atajo.cli.arguments import RowIdArgument
 from atajo.cli.environment import open_context, open_session
-from atajo.core.schemas import MAX_BIGINT
+from atajo.cli.output import print_row
 from atajo.features.moderation import reports
 from atajo.features.moderation.enforcement import set_link_moderated
 
@@ -16,15 +15,12 @@ def list_reports() -> None:
     with open_context() as context, context.open_session() as session:
         for report in reports.list_open_reports(session):
             subject = reports.describe_report(session, context.settings, report)
-            # repr() keeps a reporter's control characters away from the terminal.
-            typer.echo(
-                f"{report.id}\t{report.created_at:%F}\t{report.reason}\t{subject}"
-                f"\t{report.comment!r}"
-            )
+            created_on = report.created_at.date()
+            print_row(report.id, created_on, report.reason, subject, repr(report.comment))
 
 
 @commands.command("resolve-report")
-def resolve_report(report_id: Annotated[int, typer.Argument(min=1, max=MAX_BIGINT)]) -> None:
+def resolve_report(report_id: RowIdArgument) -> None:
     """Close a report. This changes no link or user."""
     with open_session() as session:
         reports.resolve_report(session, report_id)
@@ -35,7 +31,7 @@ def resolve_report(report_id: Annotated[int, typer.Argument(min=1, max=MAX_BIGIN
 def disable_link(short_url: str) -> None:
     """Stop a link. Its owner sees why and cannot undo it."""
     with open_session() as session:
-        set_link_moderated(session, short_url, True)
+        set_link_moderated(session, short_url, is_moderated=True)
     typer.echo(f"Disabled {short_url}.")
 
 
@@ -43,5 +39,5 @@ def disable_link(short_url: str) -> None:
 def restore_link(short_url: str) -> None:
     """Undo disable-link."""
     with open_session() as session:
-        set_link_moderated(session, short_url, False)
+        set_link_moderated(session, short_url, is_moderated=False)
     typer.echo(f"Restored {short_url}.")

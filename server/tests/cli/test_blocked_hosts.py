@@ -23,7 +23,7 @@ def test_block_host_stops_cached_link_to_subdomain(client, run_command):
     assert wait_until(lambda: client.get("/prize").status_code == 410)
 
 
-def test_block_host_spares_similar_hostname(client, session, member, run_command):
+def test_block_host_does_not_match_similar_hostname(client, session, member, run_command):
     create_link(session, member, slug="menu", long_url="https://notbad.example/")
 
     run_command("block-host", "bad.example")
@@ -53,10 +53,13 @@ def test_block_host_counts_stopped_links(run_command):
 
 
 @pytest.mark.usefixtures("link")
-def test_dry_run_counts_links_without_blocking(run_command):
-    result = run_command("block-host", "bad.example", "--dry-run")
+def test_dry_run_counts_links(run_command):
+    assert "Links stopped: 1." in run_command("block-host", "bad.example", "--dry-run").output
 
-    assert "Links stopped: 1." in result.output
+
+def test_dry_run_blocks_nothing(run_command):
+    run_command("block-host", "bad.example", "--dry-run")
+
     assert run_command("list-blocked-hosts").output == ""
 
 
