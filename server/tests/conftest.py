@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from sqlmodel import Session
 
+from atajo.core.clock import get_current_time
 from atajo.core.database import create_database_engine
 from atajo.main import create_app
 from atajo.models import load_metadata
@@ -59,6 +60,12 @@ def session(database_url, engine):
 @pytest.fixture
 def settings(database_url):
     return create_dev_settings(database_url, SHORT_BASE_URL)
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    """Stops the time, so that a test cannot span two rate-limit windows."""
+    time_machine.move_to(get_current_time(), tick=False)
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from atajo.core.settings import Settings
 from atajo.core.settings.accounts import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 15
-# RFC 3463 and 7505 statuses that blame the recipient. Any other may be our configuration.
+# RFC 3463 and 7505 statuses of an invalid recipient. Any other may be a configuration error.
 BAD_RECIPIENT_STATUSES = (b"5.1.1", b"5.1.2", b"5.1.3", b"5.1.6", b"5.1.10")
 
 

@@ -3,9 +3,9 @@ from html import escape
 from urllib.parse import quote, unquote, urlsplit
 
 from atajo.adapters.page_fetcher import FetchedPage, FetchError
-from dev.seed.pictures import draw_landscape
+from dev.seed.images import draw_landscape
 
-PICTURE_DIRECTORY = "/pictures/"
+IMAGE_PATH_PREFIX = "/images/"
 
 
 class FakePageFetcher:
@@ -25,11 +25,11 @@ class FakePageFetcher:
 
 def build_default_response(url: str) -> FetchedPage:
     path = urlsplit(url).path
-    if path.startswith(PICTURE_DIRECTORY):
+    if path.startswith(IMAGE_PATH_PREFIX):
         return FetchedPage(url, 200, "image/png", None, draw_landscape(zlib.crc32(url.encode())))
     segment = unquote(path.rstrip("/").rpartition("/")[2])
     html = (
         f"<title>{escape(segment.replace('-', ' ').capitalize())}</title>"
-        f'<meta property="og:image" content="{PICTURE_DIRECTORY}{quote(segment)}.png">'
+        f'<meta property="og:image" content="{IMAGE_PATH_PREFIX}{quote(segment)}.png">'
     )
     return FetchedPage(url, 200, "text/html", "utf-8", html.encode())

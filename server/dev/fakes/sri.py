@@ -21,12 +21,12 @@ class FakeSri:
     documents: list[bytes] = field(default_factory=list)
     decisions: dict[str, list[etree._Element]] = field(default_factory=dict)
 
-    def handle(self, body: bytes) -> bytes:
+    def handle_request(self, body: bytes) -> bytes:
         request = etree.fromstring(body)
         if document := request.findtext(
             ".//{http://ec.gob.sri.ws.recepcion}validarComprobante/xml"
         ):
-            result = self.receive(base64.b64decode(document))
+            result = self.receive_document(base64.b64decode(document))
             reply = E("{http://ec.gob.sri.ws.recepcion}validarComprobanteResponse", result)
         else:
             result = self.report_decisions(request.findtext(".//claveAccesoComprobante"))
@@ -34,7 +34,7 @@ class FakeSri:
         envelope = E(f"{{{SOAP_NAMESPACE}}}Envelope", E(f"{{{SOAP_NAMESPACE}}}Body", reply))
         return bytes(etree.tostring(envelope))
 
-    def receive(self, document: bytes) -> etree._Element:
+    def receive_document(self, document: bytes) -> etree._Element:
         self.documents.append(document)
         decisions = self.decisions.setdefault(
             etree.fromstring(document).findtext(".//claveAcceso"), []
@@ -43,13 +43,13 @@ class FakeSri:
         if any(decision.findtext("estado") == "AUTORIZADO" for decision in decisions):
             error = ("43", "CLAVE ACCESO REGISTRADA")
         if error is None:
-            decisions.append(self.decide())
+            decisions.append(self.build_decision())
         return E.RespuestaRecepcionComprobante(
             E.estado("DEVUELTA" if error else "RECIBIDA"),
             E.comprobantes(E.comprobante(build_messages(error))),
         )
 
-    def decide(self) -> etree._Element:
+    def build_decision(self) -> etree._Element:
         error, self.authorization_error = self.authorization_error, None
         return E.autorizacion(
             E.estado("NO AUTORIZADO" if error else "AUTORIZADO"),
@@ -73,7 +73,7 @@ def build_messages(error: tuple[str, str] | None) -> etree._Element:
 def create_in_memory_sri_client() -> SoapSriClient:
     sri = FakeSri()
     transport = httpx.MockTransport(
-        lambda request: httpx.Response(200, content=sri.handle(request.content))
+        lambda request: httpx.Response(200, content=sri.handle_request(request.content))
     )
     return SoapSriClient(
         httpx.Client(transport=transport), "http://sri.invalid", get_signing_identity()

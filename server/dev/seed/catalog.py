@@ -17,21 +17,21 @@ class SampleLink:
     has_thumbnail: bool = False
 
 
-CAFE = "https://cafeandino.example"
+CAFE_ORIGIN = "https://cafeandino.example"
 
 SAMPLE_LINKS = {
     TEST_USERNAME: [
         SampleLink(
             "menu",
-            f"{CAFE}/menus/autumn?lang=en",
+            f"{CAFE_ORIGIN}/menus/autumn?lang=en",
             "Autumn menu · Café Andino",
             1100,
             1284,
             ["print"],
-            True,
-            True,
+            is_public=True,
+            has_thumbnail=True,
         ),
-        SampleLink("book", f"{CAFE}/reservations", "Book a table", 1200, 312, ["print"]),
+        SampleLink("book", f"{CAFE_ORIGIN}/reservations", "Book a table", 1200, 312, ["print"]),
         SampleLink(
             "k7Qm2x",
             "https://tickets.example/events/pour-over-workshop?date=2027-02-06",
@@ -43,16 +43,16 @@ SAMPLE_LINKS = {
         ),
         SampleLink(
             "loja",
-            f"{CAFE}/farms/loja",
+            f"{CAFE_ORIGIN}/farms/loja",
             "Our coffee farms in Loja",
             0.1,
             4,
             ["instagram"],
-            True,
-            True,
+            is_public=True,
+            has_thumbnail=True,
         ),
-        SampleLink("gift", f"{CAFE}/gift-cards", "Gift cards", 530, 58, ["instagram"]),
-        SampleLink("wifi", f"{CAFE}/wifi", "Guest Wi-Fi", 10_000, 2047, ["print"]),
+        SampleLink("gift", f"{CAFE_ORIGIN}/gift-cards", "Gift cards", 530, 58, ["instagram"]),
+        SampleLink("wifi", f"{CAFE_ORIGIN}/wifi", "Guest Wi-Fi", 10_000, 2047, ["print"]),
         SampleLink("Xp93dR", "https://example.org/page", None, 26, 7),
     ],
     "trail_notes": [

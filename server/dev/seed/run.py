@@ -19,7 +19,7 @@ from atajo.models.user import User
 from dev.logins import TEST_EMAIL, TEST_PASSWORD, TEST_USERNAME
 from dev.seed.catalog import SAMPLE_LINKS, SampleLink
 from dev.seed.clicks import generate_clicks
-from dev.seed.pictures import draw_landscape
+from dev.seed.images import draw_landscape
 
 
 def seed_empty_database(context: AppContext) -> None:

@@ -7,10 +7,10 @@ from threading import Thread
 import pytest
 from cryptography import x509
 from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+from cryptography.hazmat.primitives.serialization import Encoding
 
 from atajo.adapters.smtp import RecipientRejectedError, create_mailer
-from dev.fakes.certificates import create_certificate
+from dev.fakes.certificates import create_certificate, encode_private_key
 from dev.settings import create_dev_settings
 from tests.adapters.smtp_server import SmtpServer
 from tests.factories import SHORT_BASE_URL
@@ -24,7 +24,7 @@ def certificate_path(tmp_path):
     path = tmp_path / "smtp.pem"
     path.write_bytes(
         create_certificate("smtp", key, extensions=[names]).public_bytes(Encoding.PEM)
-        + key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+        + encode_private_key(key).encode()
     )
     return path
 

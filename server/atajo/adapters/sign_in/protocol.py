@@ -14,7 +14,7 @@ class PlatformIdentity:
     subject: str
     # None unless the provider has verified the address at some time.
     email: str | None
-    # Whether the provider also vouches that the subject controls the address now.
+    # Whether the provider also asserts that the subject controls the address now.
     is_email_current: bool
 
 

@@ -12,6 +12,7 @@ from atajo.adapters.sri.protocol import Authorization, Reception, SriMessage
 from atajo.adapters.sri.xades import encode_base64, sign_document
 from atajo.core.clock import ECUADOR_TIME_ZONE, get_current_time
 from atajo.core.errors import UnavailableError
+from atajo.core.text import collapse_whitespace
 
 SRI_ORIGINS = {"test": "https://celcer.sri.gob.ec", "production": "https://cel.sri.gob.ec"}
 SOAP_NAMESPACE = "http://schemas.xmlsoap.org/soap/envelope/"
@@ -80,7 +81,8 @@ def read_errors(parent: etree._Element) -> list[SriMessage]:
 
 def read_message(message: etree._Element) -> SriMessage:
     parts = (message.findtext("{*}mensaje"), message.findtext("{*}informacionAdicional"))
-    return SriMessage(message.findtext("{*}identificador", ""), ". ".join(filter(None, parts)))
+    text = collapse_whitespace(". ".join(filter(None, parts)))
+    return SriMessage(message.findtext("{*}identificador", ""), text)
 
 
 def read_decision_time(authorization: etree._Element) -> datetime | None:

@@ -1,4 +1,4 @@
-"""Who may enter an account, and the errors that tell the others what to do."""
+"""Starts a session, or refuses the sign-in with an error that names the alternative."""
 
 from sqlmodel import Session, select
 
@@ -42,7 +42,7 @@ def find_provider(session: Session, user: User) -> str | None:
     return session.exec(select(Identity.provider).where(Identity.user_id == user.id)).first()
 
 
-def create_other_method_error(session: Session, user: User) -> AppError:
+def create_sign_in_method_error(session: Session, user: User) -> AppError:
     """Name the method that created the account: apple, google or password."""
     method = find_provider(session, user) or "password"
     return ConflictError(

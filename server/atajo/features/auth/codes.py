@@ -11,7 +11,7 @@ from atajo.core.clock import get_current_time
 from atajo.core.errors import InvalidInputError
 from atajo.core.rate_limits import enforce_rate_limit
 from atajo.core.settings import Settings
-from atajo.features.auth.limits import CODE_REQUESTS
+from atajo.features.auth.limits import CODE_REQUEST_LIMIT
 from atajo.features.auth.locks import lock_user
 from atajo.features.mail.outbox import enqueue_member_mail
 from atajo.models.auth import CodePurpose, VerificationCode
@@ -24,7 +24,7 @@ MAX_ATTEMPT_COUNT = 5
 def request_code(
     session: Session, settings: Settings, user: User, purpose: CodePurpose, email: str
 ) -> None:
-    enforce_rate_limit(session, settings, CODE_REQUESTS, f"{purpose}:{user.id}")
+    enforce_rate_limit(session, settings, CODE_REQUEST_LIMIT, f"{purpose}:{user.id}")
     lock_user(session, user)
     issue_code(session, settings, user, purpose, email)
     session.commit()
@@ -77,7 +77,9 @@ def revoke_user_codes(session: Session, user: User) -> None:
 
 def create_expired_code_error() -> InvalidInputError:
     return InvalidInputError(
-        "code_expired", "code is expired, used or out of attempts.", {"field": "code"}
+        "code_expired",
+        f"code is expired, used, or was wrong {MAX_ATTEMPT_COUNT} times.",
+        {"field": "code"},
     )
 
 

@@ -3,7 +3,7 @@ from sqlmodel import Session
 from atajo.core.clock import get_current_time
 from atajo.core.settings import Settings
 from atajo.features.auth.access import (
-    create_other_method_error,
+    create_sign_in_method_error,
     is_email_trusted,
     refuse_deleted_account,
     start_session,
@@ -28,7 +28,7 @@ def request_password_reset(session: Session, settings: Settings, email_text: str
         return
     refuse_deleted_account(settings, user)
     if not is_email_trusted(session, user):
-        raise create_other_method_error(session, user)
+        raise create_sign_in_method_error(session, user)
     request_code(session, settings, user, CodePurpose.RESET_PASSWORD, email)
 
 

@@ -12,7 +12,7 @@ from atajo.core.errors import NotConfiguredError
 from atajo.core.i18n import Locale
 from atajo.core.settings import Settings
 from atajo.features.auth.access import (
-    create_other_method_error,
+    create_sign_in_method_error,
     refuse_deleted_account,
     start_session,
 )
@@ -63,7 +63,7 @@ def create_platform_user(
     email = normalize_email(platform_identity.email) if platform_identity.email else None
     if email and (existing_user := find_user_by_email(session, email)):
         refuse_deleted_account(settings, existing_user)
-        raise create_other_method_error(session, existing_user)
+        raise create_sign_in_method_error(session, existing_user)
     user = User(email=email, locale=locale)
     flush_user_email(session, user)
     if email and platform_identity.is_email_current:

@@ -70,7 +70,7 @@ def list_open_requests(session: Session) -> Sequence[tuple[BusinessRequest, User
     return session.exec(statement.order_by(col(BusinessRequest.id))).all()
 
 
-def get_request(session: Session, request_id: int) -> BusinessRequest:
+def lock_request(session: Session, request_id: int) -> BusinessRequest:
     request = session.get(BusinessRequest, request_id, with_for_update={"key_share": True})
     if request is None:
         raise NotFoundError("request_not_found", f"No business request has id {request_id}.")
@@ -78,7 +78,7 @@ def get_request(session: Session, request_id: int) -> BusinessRequest:
 
 
 def mark_contacted(session: Session, request_id: int) -> None:
-    request = get_request(session, request_id)
+    request = lock_request(session, request_id)
     if request.status == BusinessRequestStatus.NEW:
         request.status = BusinessRequestStatus.CONTACTED
     session.commit()

@@ -9,7 +9,7 @@ from atajo.models.domain import CheckFailure, Domain
 class Routing(Enum):
     THIS_SERVICE = auto()
     OTHER_SERVER = auto()
-    NOWHERE = auto()
+    NO_ADDRESS = auto()
     UNKNOWN = auto()
 
 
@@ -35,7 +35,7 @@ def check_routing(resolver: DnsResolver, hostname: str, service_hostname: str) -
             return Routing.THIS_SERVICE
         addresses = resolve_all_addresses(resolver, hostname)
         if not addresses:
-            return Routing.NOWHERE
+            return Routing.NO_ADDRESS
         is_routed = addresses <= resolve_all_addresses(resolver, service_hostname)
     except DnsUnavailableError:
         return Routing.UNKNOWN

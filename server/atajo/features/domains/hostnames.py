@@ -20,11 +20,12 @@ def parse_custom_hostname(session: Session, text: str) -> str:
     except InvalidInputError as error:
         raise InvalidInputError("hostname_invalid", error.message, HOSTNAME_FIELD) from error
     if is_ip_address(hostname):
-        raise InvalidInputError("hostname_is_ip", "hostname is an IP address.", HOSTNAME_FIELD)
+        message = f"hostname {hostname} is an IP address."
+        raise InvalidInputError("hostname_is_ip", message, HOSTNAME_FIELD)
     validate_certifiable_hostname(hostname)
     is_service_host = col(ServiceHost.hostname).in_(get_host_suffixes(hostname))
     if session.exec(select(ServiceHost).where(is_service_host)).first():
-        message = f"{hostname} belongs to this service."
+        message = f"hostname {hostname} belongs to this service."
         raise InvalidInputError("hostname_reserved", message, HOSTNAME_FIELD)
     return hostname
 
@@ -36,5 +37,5 @@ def validate_certifiable_hostname(hostname: str) -> None:
     except idna.IDNAError as error:
         raise InvalidInputError("hostname_invalid", f"hostname: {error}", HOSTNAME_FIELD) from error
     if not idna.valid_string_length(get_verify_record_name(hostname), trailing_dot=False):
-        message = "hostname is too long to have the TXT record."
+        message = f"hostname has {len(hostname)} characters, too many for its TXT record's name."
         raise InvalidInputError("hostname_invalid", message, HOSTNAME_FIELD)

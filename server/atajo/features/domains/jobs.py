@@ -9,7 +9,7 @@ from atajo.jobs import Job, RetryPolicy, process_due_rows
 from atajo.models.domain import Domain, DomainStatus
 
 PENDING_INTERVAL = timedelta(minutes=30)
-SETTLED_INTERVAL = timedelta(hours=6)
+ROUTING_INTERVAL = timedelta(hours=6)
 
 
 def recheck_due_domains(context: AppContext) -> None:
@@ -27,7 +27,7 @@ def recheck_domain(context: AppContext, domain: Domain) -> None:
         except NotFoundError:
             return
         is_pending = domain.status == DomainStatus.PENDING
-        domain.schedule(PENDING_INTERVAL if is_pending else SETTLED_INTERVAL)
+        domain.schedule(PENDING_INTERVAL if is_pending else ROUTING_INTERVAL)
         session.commit()
 
 

@@ -19,7 +19,7 @@ check_semaphore = BoundedSemaphore(MAX_CONCURRENT_CHECK_COUNT)
 
 
 @contextmanager
-def admit_dns_check(session: Session, settings: Settings, user: User) -> Iterator[None]:
+def limit_dns_check(session: Session, settings: Settings, user: User) -> Iterator[None]:
     enforce_rate_limit(session, settings, DNS_CHECK_LIMIT, str(user.id))
     if not check_semaphore.acquire(blocking=False):
         message = f"{MAX_CONCURRENT_CHECK_COUNT} DNS checks are already in progress."

@@ -11,4 +11,4 @@ router = APIRouter()
 def authorize_certificate(domain: str, session: SessionDep) -> None:
     """Caddy asks here before it obtains a certificate. The proxy keeps this path internal."""
     if not is_certificate_allowed(session, domain.lower()):
-        raise NotFoundError("domain_not_found", "domain is not verified.")
+        raise NotFoundError("domain_not_found", f"domain {domain!r} is not verified.")

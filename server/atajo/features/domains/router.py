@@ -5,7 +5,7 @@ from atajo.core.schemas import RowId
 from atajo.dependencies import ContextDep, SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
 from atajo.features.domains import service, verification
-from atajo.features.domains.limits import admit_dns_check
+from atajo.features.domains.limits import limit_dns_check
 from atajo.features.domains.schemas import DomainCreate, DomainResponse
 from atajo.features.domains.views import build_domain_response
 
@@ -26,7 +26,7 @@ def list_domains(
 def add_domain(
     request: DomainCreate, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> DomainResponse:
-    with admit_dns_check(session, context.settings, user):
+    with limit_dns_check(session, context.settings, user):
         domain = service.add_domain(session, user, request.hostname)
         verification.update_routing(session, context, domain)
     return build_domain_response(context.settings, domain)
@@ -38,7 +38,7 @@ def verify_domain(
 ) -> DomainResponse:
     """A failed check is a 200 whose `checkFailure` names the cause."""
     domain = service.get_owned_domain(session, user, domain_id)
-    with admit_dns_check(session, context.settings, user):
+    with limit_dns_check(session, context.settings, user):
         verification.verify_domain(session, context, domain)
     return build_domain_response(context.settings, domain)
 

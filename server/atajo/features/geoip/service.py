@@ -61,14 +61,14 @@ def import_file(
     if range_count == 0:
         raise InvalidInputError("geoip_malformed", "Line 1: the file has no ranges")
     if not allow_smaller:
-        check_range_count(session, range_count)
+        validate_range_count(session, range_count)
     session.connection().execute(SWAP_TABLES)
     session.add(GeoipImport(range_count=range_count))
     session.commit()
     return range_count
 
 
-def check_range_count(session: Session, range_count: int) -> None:
+def validate_range_count(session: Session, range_count: int) -> None:
     newest_first = col(GeoipImport.imported_at).desc()
     previous_count = session.exec(select(GeoipImport.range_count).order_by(newest_first)).first()
     if previous_count and previous_count - range_count > MAX_LOST_RANGE_COUNT:

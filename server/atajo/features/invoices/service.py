@@ -11,7 +11,7 @@ from atajo.core.database import AdvisoryLock, acquire_lock
 from atajo.core.errors import ConflictError, InvalidInputError, NotFoundError
 from atajo.core.settings.billing import MAX_INVOICE_TEXT_LENGTH, IssuerSettings
 from atajo.core.text import collapse_whitespace
-from atajo.features.business.service import get_request
+from atajo.features.business.service import lock_request
 from atajo.features.invoices.access_keys import generate_access_key
 from atajo.features.invoices.payment_methods import BANK_TRANSFER_CODE, PAYMENT_METHOD_NAMES
 from atajo.models.invoice import Invoice
@@ -27,7 +27,7 @@ def issue_invoice(
 ) -> Invoice:
     """Take the next number. `amount` is in USD, before IVA."""
     acquire_lock(session.connection(), AdvisoryLock.INVOICE_NUMBERING)
-    request = get_request(session, request_id)
+    request = lock_request(session, request_id)
     if existing_invoice := session.exec(
         select(Invoice).filter_by(business_request_id=request_id)
     ).first():
@@ -36,7 +36,7 @@ def issue_invoice(
     if not (request.tax_id and request.legal_name and request.address):
         raise InvalidInputError("not_ecuador", f"Request {request_id} is not from Ecuador.")
     if payment_code not in PAYMENT_METHOD_NAMES:
-        message = f"The payment code must be one of {', '.join(PAYMENT_METHOD_NAMES)}."
+        message = f"payment_code must be one of {list(PAYMENT_METHOD_NAMES)}; got {payment_code!r}."
         raise InvalidInputError("payment_code_invalid", message)
 
     series = f"{issuer.establishment}-{issuer.emission_point}"
@@ -99,7 +99,6 @@ def parse_amount(text: str) -> Decimal:
 def parse_invoice_text(text: str, field: str) -> str:
     line = collapse_whitespace(text)
     if not 0 < len(line) <= MAX_INVOICE_TEXT_LENGTH:
-        raise InvalidInputError(
-            "text_invalid", f"{field} must have 1 to {MAX_INVOICE_TEXT_LENGTH} characters."
-        )
+        message = f"{field} must have 1 to {MAX_INVOICE_TEXT_LENGTH} characters; got {len(line)}."
+        raise InvalidInputError("text_invalid", message)
     return line

@@ -11,6 +11,7 @@ from sqlmodel import col, delete
 
 from atajo.adapters.smtp import Mailer, RecipientRejectedError
 from atajo.context import AppContext
+from atajo.core.text import collapse_whitespace
 from atajo.jobs import Job, RetryPolicy, process_due_rows
 from atajo.models.mail import OutgoingMail
 
@@ -40,7 +41,7 @@ def build_message(sender: str, mail: OutgoingMail) -> EmailMessage:
     message = EmailMessage(MESSAGE_POLICY)
     message["From"] = sender
     message["To"] = mail.recipient
-    message["Subject"] = " ".join(mail.subject.split())
+    message["Subject"] = collapse_whitespace(mail.subject)
     message["Date"] = mail.created_at
     # A retry keeps its Message-ID, so that mail clients hide a duplicate.
     sender_domain = parseaddr(sender)[1].rpartition("@")[2]

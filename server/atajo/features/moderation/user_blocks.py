@@ -21,7 +21,7 @@ KEYSET = Keyset(
 def block_user(session: Session, user: User, username: str) -> None:
     blocked_user = get_public_user(session, username)
     if blocked_user.id == user.id:
-        raise InvalidInputError("cannot_block_self", "username is the member's own.")
+        raise InvalidInputError("cannot_block_self", f"username {username} is the member's own.")
     statement = insert(UserBlock).values(user_id=user.id, blocked_user_id=blocked_user.id)
     session.exec(statement.on_conflict_do_nothing())
     session.commit()

@@ -8,7 +8,7 @@ from PIL import Image, ImageOps
 # The app's 56-point tile at three pixels per point.
 THUMBNAIL_SIZE = (168, 168)
 MAX_PIXEL_COUNT = 12_000_000
-# Anything smaller is a tracking pixel, or an icon that would be a blur.
+# Anything smaller is a tracking pixel, or an icon too small to upscale.
 MIN_SIDE_PIXELS = 32
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "GIF", "ICO"]
 # A decoded image of MAX_PIXEL_COUNT takes 48 MB per copy, so few threads may decode at once.

@@ -30,8 +30,9 @@ def verify_purchase(
 ) -> None:
     """Grant the purchase to `user`, taking it from the account that held it before."""
     store_client = get_store_client(context.adapters, request.platform)
-    if request.product_id != context.settings.remove_ads_product_id:
-        raise create_invalid_purchase_error("productId is not on sale")
+    expected_product_id = context.settings.remove_ads_product_id
+    if request.product_id != expected_product_id:
+        raise create_invalid_purchase_error(f"productId is not {expected_product_id}")
     enforce_rate_limit(session, context.settings, VERIFICATION_LIMIT, str(user.id))
     purchase = store_client.verify(request.product_id, request.purchase_token)
     if purchase.state == PurchaseState.PENDING:
@@ -58,8 +59,8 @@ def verify_purchase(
 
 
 def update_ad_free(session: Session, user_ids: set[UUID]) -> None:
-    """Derive `ad_free` from the entitlements. The lock comes first, in a statement of its own,
-    so that the update sees an entitlement that a concurrent transaction has just committed."""
+    """Derive `ad_free` from the entitlements."""
+    # Only a statement after the lock sees an entitlement that its previous holder committed.
     locked_users = select(User.id).where(col(User.id).in_(user_ids)).order_by(col(User.id))
     session.exec(locked_users.with_for_update(key_share=True))
     is_entitled = exists().where(col(Entitlement.user_id) == User.id, col(Entitlement.is_active))

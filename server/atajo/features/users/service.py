@@ -18,7 +18,7 @@ from atajo.features.auth.emails import (
     flush_user_email,
     normalize_email,
 )
-from atajo.features.auth.limits import PASSWORD_ATTEMPTS
+from atajo.features.auth.limits import PASSWORD_ATTEMPT_LIMIT
 from atajo.features.auth.locks import lock_user
 from atajo.features.auth.passwords import hash_password, validate_password, verify_password
 from atajo.features.auth.sessions import revoke_user_sessions
@@ -111,7 +111,7 @@ def replace_email(session: Session, settings: Settings, user: User, email: str) 
 def require_current_password(
     session: Session, settings: Settings, user: User, password: str
 ) -> None:
-    enforce_rate_limit(session, settings, PASSWORD_ATTEMPTS, str(user.id))
+    enforce_rate_limit(session, settings, PASSWORD_ATTEMPT_LIMIT, str(user.id))
     # A reset may have replaced the password since `user` was read.
     lock_user(session, user)
     if user.password_hash and not verify_password(user.password_hash, password):

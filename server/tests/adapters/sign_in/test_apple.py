@@ -2,11 +2,11 @@ import httpx
 import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from atajo.adapters.sign_in import create_identity_providers
 from atajo.adapters.sign_in.protocol import PlatformCredential
 from atajo.core.errors import UnauthorizedError
+from dev.fakes.certificates import encode_private_key
 from dev.settings import create_dev_settings
 from tests.adapters.sign_in.issuer import sign_id_token
 from tests.factories import SHORT_BASE_URL
@@ -18,7 +18,7 @@ CLIENT_KEY = ec.generate_private_key(ec.SECP256R1())
 
 @pytest.fixture
 def apple(issuer):
-    pem = CLIENT_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
+    pem = encode_private_key(CLIENT_KEY)
     values = {"client_id": BUNDLE_ID, "team_id": "TEAM", "key_id": "KEY", "private_key": pem}
     settings = create_dev_settings("postgresql:///unused", SHORT_BASE_URL, apple=values)
     return create_identity_providers(settings, issuer.http_client)["apple"]

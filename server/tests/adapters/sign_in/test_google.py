@@ -42,5 +42,5 @@ def test_token_for_another_client_is_refused(google):
         ({"email": "ana@notgmail.com"}, False),
     ],
 )
-def test_google_vouches_only_for_addresses_that_it_hosts(google, claims, is_current):
+def test_only_an_address_hosted_by_google_is_current(google, claims, is_current):
     assert google.verify(create_credential(**claims)).is_email_current is is_current

@@ -71,7 +71,7 @@ def test_new_key_is_fetched(verifier, issuer, time_machine):
     assert verifier.decode(sign_id_token(CLAIMS, "key-2"))["sub"] == "subject-1"
 
 
-def test_unknown_key_ids_do_not_flood_the_provider(verifier, issuer):
+def test_unknown_key_ids_refetch_the_key_set_at_most_once(verifier, issuer):
     for _ in range(3):
         with pytest.raises(UnauthorizedError, match="unknown key ID"):
             verifier.decode(sign_id_token(CLAIMS, "key-2"))

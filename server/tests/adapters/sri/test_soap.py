@@ -84,6 +84,14 @@ def test_submit_reports_errors_without_warnings():
     assert reception == Reception(False, [SriMessage("35", "DOCUMENTO INVÁLIDO. Falta codDoc")])
 
 
+def test_submit_reports_multiline_error_on_one_line():
+    reply = RETURNED_REPLY.replace("Falta codDoc", "Falta\n\tcodDoc")
+
+    [error] = create_client(create_reception_response(reply)).submit(b"<a/>").errors
+
+    assert error.text == "DOCUMENTO INVÁLIDO. Falta codDoc"
+
+
 @pytest.mark.parametrize(
     "response",
     [

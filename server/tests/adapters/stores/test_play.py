@@ -73,7 +73,7 @@ def test_verify_finds_refund_on_later_page_of_voided_purchases(play_client, resp
     assert play_client.verify(PRODUCT_ID, PURCHASE_TOKEN).state == PurchaseState.REFUNDED
 
 
-def test_verify_signs_in_as_service_account(play_client, requests):
+def test_verify_requests_access_token_as_service_account(play_client, requests):
     play_client.verify(PRODUCT_ID, PURCHASE_TOKEN)
 
     form = parse_qs(requests[0].content.decode())
@@ -83,6 +83,11 @@ def test_verify_signs_in_as_service_account(play_client, requests):
     assert form["grant_type"] == ["urn:ietf:params:oauth:grant-type:jwt-bearer"]
     assert claims["iss"] == ACCOUNT_EMAIL
     assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
+
+
+def test_verify_sends_access_token(play_client, requests):
+    play_client.verify(PRODUCT_ID, PURCHASE_TOKEN)
+
     assert requests[1].headers["Authorization"] == "Bearer access-token"
 
 

@@ -10,7 +10,7 @@ from atajo.features.auth.codes import (
     request_code,
     revoke_user_codes,
 )
-from atajo.features.auth.limits import CODE_REQUESTS
+from atajo.features.auth.limits import CODE_REQUEST_LIMIT
 from atajo.models.auth import CodePurpose, Identity
 from tests.accounts import (
     EMAIL,
@@ -163,7 +163,7 @@ def test_request_for_an_unknown_address_sends_nothing(client, session):
 
 
 def test_code_requests_are_limited(client, member):
-    for _ in range(CODE_REQUESTS.max_count):
+    for _ in range(CODE_REQUEST_LIMIT.max_count):
         request_reset(client)
 
     assert get_error(request_reset(client)) == (429, "rate_limited")

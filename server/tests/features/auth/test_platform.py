@@ -54,7 +54,7 @@ def test_matching_address_does_not_open_another_providers_account(client):
     assert get_error(sign_in_with_platform(client, "google")) == (409, "sign_in_with_apple")
 
 
-def test_address_that_the_provider_does_not_vouch_for_gets_a_code(client, session, adapters):
+def test_possibly_outdated_provider_address_gets_a_code(client, session, adapters):
     identity = PlatformIdentity("subject-1", EMAIL, is_email_current=False)
     adapters.identity_providers["google"].verify = lambda credential: identity
 

@@ -74,6 +74,7 @@ def test_create_request_requires_address_for_reply(member_client, session, membe
     assert member_client.post(PATH, json=FORM).json()["code"] == "email_required"
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_create_request_is_rate_limited(member_client):
     for _ in range(REQUEST_LIMIT.max_count):
         member_client.post(PATH, json=FORM)

@@ -43,7 +43,7 @@ def test_erasure_leaves_only_tombstones_and_invoices(context, session, member):
     assert list_nonempty_table_names(session) == {"links", "invoices"}
 
 
-def test_erasure_spares_every_row_of_another_member(context, session, member):
+def test_erasure_keeps_every_row_of_another_member(context, session, member):
     other_member = create_user(session)
     fill_tables(session, list_member_tables(), other_member, create_link(session, other_member))
 

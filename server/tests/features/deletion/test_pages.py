@@ -55,10 +55,13 @@ def test_used_code_offers_a_new_one(client, member, code):
     assert "Send me a code" in confirm_deletion(client, member.email, code).text
 
 
-def test_unknown_address_gets_the_same_page_and_no_mail(client, session):
-    response = request_code(client, "nobody@example.com")
+def test_unknown_address_gets_the_code_form(client):
+    assert 'name="code"' in request_code(client, "nobody@example.com").text
 
-    assert 'name="code"' in response.text
+
+def test_unknown_address_gets_no_mail(client, session):
+    request_code(client, "nobody@example.com")
+
     assert list_queued_mail(session, "nobody@example.com") == []
 
 

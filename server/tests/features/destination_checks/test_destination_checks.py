@@ -17,6 +17,7 @@ from tests.factories import create_link, save_row
 
 NOW = datetime(2027, 3, 2, 12, tzinfo=UTC)
 PAGE_URL = "https://shop.example/menu"
+NEW_PAGE_URL = "https://shop.example/new-menu"
 OK, NOT_FOUND, GONE, FORBIDDEN, RATE_LIMITED, SERVER_ERROR = (
     FetchedPage(PAGE_URL, status_code, "text/html", None, b"")
     for status_code in (200, 404, 410, 403, 429, 500)
@@ -41,16 +42,16 @@ def link(session, member):
 
 
 @pytest.fixture
-def check_daily(context, fetcher, time_machine):
+def run_daily_checks(context, fetcher, time_machine):
     """Run one day's checks per response."""
 
-    def check_daily(*responses, url=PAGE_URL):
+    def run_daily_checks(*responses, url=PAGE_URL):
         for response in responses:
             fetcher.responses[url] = response
             run_checks(context)
             time_machine.shift(timedelta(days=1))
 
-    return check_daily
+    return run_daily_checks
 
 
 def create_clicked_link(session, member, click_age=timedelta(), **columns):
@@ -72,63 +73,70 @@ def is_broken(session, link):
 
 
 @pytest.mark.parametrize("response", [NOT_FOUND, GONE, UNKNOWN_HOST])
-def test_two_missing_results_mark_link(session, link, check_daily, response):
-    check_daily(response, response)
+def test_two_missing_results_mark_link(session, link, run_daily_checks, response):
+    run_daily_checks(response, response)
 
     assert is_broken(session, link)
 
 
 @pytest.mark.parametrize("response", [FORBIDDEN, RATE_LIMITED, SERVER_ERROR, TIMEOUT])
-def test_inconclusive_results_do_not_mark_link(session, link, check_daily, response):
-    check_daily(response, response, response)
+def test_inconclusive_results_do_not_mark_link(session, link, run_daily_checks, response):
+    run_daily_checks(response, response, response)
 
     assert not is_broken(session, link)
 
 
 @pytest.mark.parametrize("response", [OK, TIMEOUT])
-def test_nonconsecutive_missing_results_do_not_mark_link(session, link, check_daily, response):
-    check_daily(NOT_FOUND, response, NOT_FOUND)
+def test_nonconsecutive_missing_results_do_not_mark_link(session, link, run_daily_checks, response):
+    run_daily_checks(NOT_FOUND, response, NOT_FOUND)
 
     assert not is_broken(session, link)
 
 
-def test_owner_gets_one_mail_that_names_link(session, member, link, check_daily):
-    check_daily(NOT_FOUND, NOT_FOUND, NOT_FOUND, TIMEOUT, NOT_FOUND, NOT_FOUND)
+def test_owner_gets_one_mail_that_names_link(session, member, link, run_daily_checks):
+    run_daily_checks(NOT_FOUND, NOT_FOUND, NOT_FOUND, TIMEOUT, NOT_FOUND, NOT_FOUND)
 
     [mail] = session.exec(select(OutgoingMail)).all()
     assert mail.recipient == member.email
     assert f"https://atajo.example/menu leads to {PAGE_URL}" in mail.text_body
 
 
-def test_recovery_clears_mark(session, link, check_daily):
-    check_daily(NOT_FOUND, NOT_FOUND, OK)
+def test_recovery_clears_mark(session, link, run_daily_checks):
+    run_daily_checks(NOT_FOUND, NOT_FOUND, OK)
 
     assert not is_broken(session, link)
 
 
-def test_recovery_clears_mark_of_idle_link(session, link, check_daily, time_machine):
-    check_daily(NOT_FOUND, NOT_FOUND)
+def test_recovery_clears_mark_of_idle_link(session, link, run_daily_checks, time_machine):
+    run_daily_checks(NOT_FOUND, NOT_FOUND)
     time_machine.shift(RECENT_CLICK_AGE)
 
-    check_daily(OK)
+    run_daily_checks(OK)
 
     assert not is_broken(session, link)
 
 
-def test_timeout_keeps_mark(session, link, check_daily):
-    check_daily(NOT_FOUND, NOT_FOUND, TIMEOUT)
+def test_timeout_keeps_mark(session, link, run_daily_checks):
+    run_daily_checks(NOT_FOUND, NOT_FOUND, TIMEOUT)
 
     assert is_broken(session, link)
 
 
-def test_edit_clears_mark_and_restarts_failure_count(session, member_client, link, check_daily):
-    new_url = "https://shop.example/new-menu"
-    check_daily(NOT_FOUND, NOT_FOUND)
-    member_client.patch(f"/api/links/{link.id}", json={"longUrl": new_url})
+def test_edit_clears_mark(member_client, link, run_daily_checks):
+    run_daily_checks(NOT_FOUND, NOT_FOUND)
 
-    check_daily(NOT_FOUND, url=new_url)
+    response = member_client.patch(f"/api/links/{link.id}", json={"longUrl": NEW_PAGE_URL})
 
-    assert member_client.get(f"/api/links/{link.id}").json()["isBroken"] is False
+    assert response.json()["isBroken"] is False
+
+
+def test_edit_restarts_failure_count(session, member_client, link, run_daily_checks):
+    run_daily_checks(NOT_FOUND)
+    member_client.patch(f"/api/links/{link.id}", json={"longUrl": NEW_PAGE_URL})
+
+    run_daily_checks(NOT_FOUND, url=NEW_PAGE_URL)
+
+    assert not is_broken(session, link)
 
 
 def test_link_is_checked_once_a_day(context, link, fetcher, time_machine):

@@ -1,6 +1,7 @@
 import pytest
 
 from atajo.features.domains.service import MAX_DOMAIN_COUNT
+from tests.accounts import get_error
 from tests.factories import create_user, create_verified_domain
 
 
@@ -62,14 +63,14 @@ def test_add_domain_displays_international_name_in_unicode(member_client):
 def test_add_domain_refuses_hostname(member_client, text, expected_code):
     response = add_domain(member_client, text)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 @pytest.mark.usefixtures("pending_domain")
 def test_add_domain_refuses_duplicate(member_client):
     response = add_domain(member_client, "GO.example.com")
 
-    assert (response.status_code, response.json()["code"]) == (409, "domain_already_added")
+    assert get_error(response) == (409, "domain_already_added")
 
 
 def test_add_domain_refuses_hostname_verified_by_another_member(member_client, session):
@@ -77,7 +78,7 @@ def test_add_domain_refuses_hostname_verified_by_another_member(member_client, s
 
     response = add_domain(member_client, "go.example.com")
 
-    assert (response.status_code, response.json()["code"]) == (409, "domain_taken")
+    assert get_error(response) == (409, "domain_taken")
 
 
 def test_add_domain_issues_new_token_despite_pending_claim(member_client, session):

@@ -15,7 +15,7 @@ class SoapHandler(BaseHTTPRequestHandler):
         sri = self.server.sri
         body = self.rfile.read(int(self.headers["Content-Length"]))
         lost_part, sri.lost_part = sri.lost_part, None
-        reply = b"" if lost_part == "request" else sri.handle(body)
+        reply = b"" if lost_part == "request" else sri.handle_request(body)
         if lost_part:
             self.rfile.read()  # Blocks until the client times out and closes the connection.
             return

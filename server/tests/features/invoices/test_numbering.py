@@ -12,52 +12,56 @@ THREAD_COUNT = 5
 
 
 @pytest.fixture
-def issue(context):
-    def issue(request_id, issuer=None, **arguments):
+def create_invoice(context):
+    def create_invoice(request_id, issuer=None, **arguments):
         arguments = {"description": "Plan anual", "amount": "120"} | arguments
         with context.open_session() as session:
             return issue_invoice(session, issuer or build_issuer(), request_id, **arguments)
 
-    return issue
+    return create_invoice
 
 
-def test_concurrent_invoices_get_consecutive_numbers(issue, session, member):
+def test_concurrent_invoices_get_consecutive_numbers(create_invoice, session, member):
     request_ids = [create_business_request(session, member).id for _ in range(THREAD_COUNT)]
 
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        invoices = list(executor.map(issue, request_ids))
+        invoices = list(executor.map(create_invoice, request_ids))
 
     assert sorted(invoice.sequence_number for invoice in invoices) == [1, 2, 3, 4, 5]
 
 
-def test_concurrent_commands_for_one_request_issue_one_invoice(issue, session, business_request):
+def test_concurrent_commands_for_one_request_issue_one_invoice(
+    create_invoice, session, business_request
+):
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        futures = [executor.submit(issue, business_request.id) for _ in range(THREAD_COUNT)]
+        futures = [
+            executor.submit(create_invoice, business_request.id) for _ in range(THREAD_COUNT)
+        ]
 
     assert sum(isinstance(future.exception(), ConflictError) for future in futures) == 4
     assert len(list_invoices(session)) == 1
 
 
-def test_numbering_starts_at_configured_number(issue, business_request):
+def test_numbering_starts_at_configured_number(create_invoice, business_request):
     issuer = build_issuer(establishment="002", first_sequence_number=700)
 
-    assert issue(business_request.id, issuer).number == "002-001-000000700"
+    assert create_invoice(business_request.id, issuer).number == "002-001-000000700"
 
 
-def test_production_numbering_ignores_test_invoices(issue, invoice, session, member):
+def test_production_numbering_ignores_test_invoices(create_invoice, invoice, session, member):
     request = create_business_request(session, member)
 
-    assert issue(request.id, build_issuer(environment="production")).sequence_number == 1
+    assert create_invoice(request.id, build_issuer(environment="production")).sequence_number == 1
 
 
-def test_invoice_has_date_of_ecuador(issue, business_request, clock):
+def test_invoice_has_date_of_ecuador(create_invoice, business_request, clock):
     clock.move_to(datetime(2027, 3, 2, 1, 30, tzinfo=UTC))
 
-    assert issue(business_request.id).issued_on == date(2027, 3, 1)
+    assert create_invoice(business_request.id).issued_on == date(2027, 3, 1)
 
 
-def test_invoice_uses_configured_iva_rate(issue, business_request):
-    invoice = issue(business_request.id, build_issuer(iva_percent="13"))
+def test_invoice_uses_configured_iva_rate(create_invoice, business_request):
+    invoice = create_invoice(business_request.id, build_issuer(iva_percent="13"))
 
     assert (invoice.iva_rate_code, str(invoice.total)) == ("10", "135.60")
 
@@ -71,20 +75,20 @@ def test_invoice_uses_configured_iva_rate(issue, business_request):
         {"payment_code": "99"},
     ],
 )
-def test_invalid_argument_takes_no_number(issue, session, business_request, arguments):
+def test_invalid_argument_takes_no_number(create_invoice, session, business_request, arguments):
     with pytest.raises(InvalidInputError):
-        issue(business_request.id, **arguments)
+        create_invoice(business_request.id, **arguments)
 
     assert list_invoices(session) == []
 
 
-def test_request_outside_ecuador_cannot_be_invoiced(issue, session, member):
+def test_request_outside_ecuador_cannot_be_invoiced(create_invoice, session, member):
     request = create_business_request(session, member, country="DE", tax_id=None)
 
     with pytest.raises(InvalidInputError, match="not from Ecuador"):
-        issue(request.id)
+        create_invoice(request.id)
 
 
-def test_unknown_request_cannot_be_invoiced(issue):
+def test_unknown_request_cannot_be_invoiced(create_invoice):
     with pytest.raises(NotFoundError):
-        issue(404)
+        create_invoice(404)

@@ -5,21 +5,16 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import event
 from sqlalchemy.orm.exc import StaleDataError
-from sqlmodel import select
 
 from atajo.features.deletion.erasure import erase_next_due_user
 from atajo.features.invoices.jobs import RETRY_POLICY, advance_due_invoices, advance_invoice
 from atajo.jobs import claim_due_rows
 from atajo.models.invoice import Invoice
-from atajo.models.mail import OutgoingMail
+from tests.accounts import list_queued_mail
 from tests.factories import save_row
 from tests.features.invoices.factories import build_issuer
 
 NUMBER = "001-001-000000001"
-
-
-def list_mail(session, recipient):
-    return session.exec(select(OutgoingMail).where(OutgoingMail.recipient == recipient)).all()
 
 
 def test_member_sees_authorized_invoice_on_request(invoice, run_worker, member_client):
@@ -32,7 +27,7 @@ def test_member_sees_authorized_invoice_on_request(invoice, run_worker, member_c
 def test_buyer_receives_submitted_xml_and_pdf(invoice, run_worker, session, member, sri):
     run_worker()
 
-    [mail] = list_mail(session, member.email)
+    [mail] = list_queued_mail(session, member.email)
     files = {name: base64.b64decode(content) for name, content in mail.attachments.items()}
     assert [files[f"factura-{NUMBER}.xml"]] == sri.documents
     assert files[f"factura-{NUMBER}.pdf"].startswith(b"%PDF")
@@ -76,7 +71,7 @@ def test_processing_invoice_is_polled_until_authorized(invoice, run_worker, sri)
     assert (invoice.status, len(sri.documents)) == ("authorized", 1)
 
 
-def test_team_is_told_once_about_day_without_decision(
+def test_team_is_mailed_once_after_24_hours_without_decision(
     invoice, run_worker, sri, clock, session, settings
 ):
     sri.is_processing = True
@@ -85,7 +80,7 @@ def test_team_is_told_once_about_day_without_decision(
 
     run_worker()
 
-    [mail] = list_mail(session, settings.support_email)
+    [mail] = list_queued_mail(session, settings.support_email)
     assert mail.subject == f"Invoice {NUMBER} is not authorized after 24 hours"
 
 
@@ -95,7 +90,7 @@ def test_rejection_reaches_team_with_reason(invoice, run_worker, sri, session, s
 
     run_worker()
 
-    [mail] = list_mail(session, settings.support_email)
+    [mail] = list_queued_mail(session, settings.support_email)
     assert invoice.status == "rejected"
     assert "39: FIRMA INVALIDA" in mail.text_body
 
@@ -118,7 +113,7 @@ def test_crash_before_saving_a_step_ends_in_one_invoice(
 
     assert pending_crashes == []
     assert sri.documents == [invoice.signed_xml]
-    assert len(list_mail(session, member.email)) == 1
+    assert len(list_queued_mail(session, member.email)) == 1
 
 
 @pytest.mark.parametrize("completed_round_count", [0, 1])
@@ -134,7 +129,7 @@ def test_worker_that_lost_its_lease_changes_nothing(
     with pytest.raises(StaleDataError):
         advance_invoice(context, stale_invoice)
 
-    assert (len(sri.documents), len(list_mail(session, member.email))) == (1, 1)
+    assert (len(sri.documents), len(list_queued_mail(session, member.email))) == (1, 1)
 
 
 def test_test_invoice_is_never_sent_to_production(invoice, context, sri):

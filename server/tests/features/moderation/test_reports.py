@@ -1,7 +1,6 @@
 import pytest
 from sqlmodel import select
 
-from atajo.core.clock import get_current_time
 from atajo.features.moderation.reports import REPORT_LIMIT
 from atajo.models.mail import OutgoingMail
 from atajo.models.moderation import Report
@@ -17,11 +16,6 @@ def author(session):
 @pytest.fixture
 def post(session, author):
     return create_post(session, author, slug="prize", long_url="https://bad.example/login")
-
-
-@pytest.fixture
-def frozen_clock(time_machine):
-    time_machine.move_to(get_current_time(), tick=False)
 
 
 def report_post(client, post, **fields):
@@ -85,7 +79,7 @@ def test_reports_never_disable_link(member_client, post):
     "url",
     ["atajo.example/prize", " HTTPS://Atajo.Example/prize?qr=1 ", "http://atajo.example/prize."],
 )
-def test_form_reports_link_however_spelled(client, session, post, url):
+def test_form_accepts_each_spelling_of_short_url(client, session, post, url):
     submit_form(client, url=url)
 
     assert session.exec(select(Report.link_id, Report.reporter_id)).one() == (post.id, None)
@@ -107,7 +101,7 @@ def test_form_mails_team(client, session, settings):
 
 
 @pytest.mark.usefixtures("post")
-def test_form_thanks_visitor(client):
+def test_form_shows_confirmation_page(client):
     assert "Thank you for your report" in submit_form(client).text
 
 

@@ -43,11 +43,16 @@ def test_create_link_does_not_wait_for_preview(member_client, link_path, fetcher
     assert fetcher.requested_urls == []
 
 
-def test_job_stores_title_and_completes_request(context, member_client, link_path):
+def test_job_stores_title(context, member_client, link_path):
     fetch_pending_previews(context)
 
-    link = member_client.get(link_path).json()
-    assert (link["title"], link["isPreviewPending"]) == ("Autumn menu", False)
+    assert member_client.get(link_path).json()["title"] == "Autumn menu"
+
+
+def test_job_completes_request(context, member_client, link_path):
+    fetch_pending_previews(context)
+
+    assert member_client.get(link_path).json()["isPreviewPending"] is False
 
 
 def test_job_keeps_custom_title(context, member_client, link_path):

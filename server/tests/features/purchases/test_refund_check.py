@@ -26,7 +26,7 @@ def test_paid_purchase_stays_active(run_next_check, is_ad_free):
     assert is_ad_free() is True
 
 
-def test_refund_after_several_checks_brings_ads_back(run_next_check, is_ad_free, store):
+def test_refund_after_an_earlier_check_deactivates_entitlement(run_next_check, is_ad_free, store):
     run_next_check()
     store.states["fake-token"] = PurchaseState.REFUNDED
 

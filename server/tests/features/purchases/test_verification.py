@@ -7,6 +7,7 @@ from atajo.adapters.stores.protocol import PurchaseState
 from atajo.features.purchases.service import VERIFICATION_LIMIT
 from atajo.models.entitlement import Entitlement
 from atajo.models.user import User
+from tests.accounts import get_error
 from tests.factories import create_auth_headers, create_user
 
 
@@ -78,7 +79,7 @@ def test_unpaid_purchase_keeps_ads(verify_purchase, is_ad_free, store, state, ex
 def test_invalid_purchase_is_refused(verify_purchase, fields):
     response = verify_purchase(**fields)
 
-    assert (response.status_code, response.json()["code"]) == (422, "purchase_invalid")
+    assert get_error(response) == (422, "purchase_invalid")
 
 
 def test_store_outage_is_reported_as_unavailable(verify_purchase, store):
@@ -86,7 +87,7 @@ def test_store_outage_is_reported_as_unavailable(verify_purchase, store):
 
     response = verify_purchase()
 
-    assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+    assert get_error(response) == (503, "store_unavailable")
 
 
 def test_store_without_settings_is_reported_as_not_configured(verify_purchase, adapters):
@@ -95,6 +96,7 @@ def test_store_without_settings_is_reported_as_not_configured(verify_purchase, a
     assert verify_purchase().json()["code"] == "not_configured"
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_verification_is_rate_limited(verify_purchase):
     for _ in range(VERIFICATION_LIMIT.max_count):
         verify_purchase(purchaseToken="unknown")

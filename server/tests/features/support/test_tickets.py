@@ -36,8 +36,8 @@ def test_invalid_message_is_rejected(member_client, message):
     assert get_error(send_message(member_client, message)) == (422, "invalid_request")
 
 
-def test_messages_are_limited(member_client, member, time_machine):
-    time_machine.move_to(member.created_at, tick=False)
+@pytest.mark.usefixtures("frozen_clock")
+def test_messages_are_rate_limited(member_client):
     for _ in range(TICKET_LIMIT.max_count):
         send_message(member_client)
 

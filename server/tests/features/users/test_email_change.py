@@ -46,9 +46,7 @@ def test_change_notifies_the_previous_address(member_client, session, code):
     assert NEW_EMAIL in list_queued_mail(session, EMAIL)[-1].text_body
 
 
-def test_unconfirmed_previous_address_does_not_learn_the_new_one(
-    member_client, session, member, code
-):
+def test_unconfirmed_previous_address_is_not_notified(member_client, session, member, code):
     member.email_verified_at = None
     session.commit()
 

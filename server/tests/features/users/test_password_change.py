@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from atajo.core.errors import InvalidInputError
-from atajo.features.auth.limits import PASSWORD_ATTEMPTS
+from atajo.features.auth.limits import PASSWORD_ATTEMPT_LIMIT
 from atajo.features.auth.passwords import hash_password
 from atajo.features.users import service
 from atajo.features.users.schemas import PasswordUpdate
@@ -61,9 +61,9 @@ def test_short_new_password_is_rejected(member_client):
     assert get_error(response) == (422, "password_length")
 
 
-def test_guesses_of_the_current_password_are_limited(member_client, time_machine, member):
-    time_machine.move_to(member.created_at, tick=False)
-    for _ in range(PASSWORD_ATTEMPTS.max_count):
+@pytest.mark.usefixtures("frozen_clock")
+def test_current_password_attempts_are_rate_limited(member_client):
+    for _ in range(PASSWORD_ATTEMPT_LIMIT.max_count):
         change_password(member_client, "wrong password")
 
     assert get_error(change_password(member_client)) == (429, "rate_limited")

@@ -3,7 +3,7 @@ from random import Random
 
 from PIL import Image, ImageDraw
 
-SIZE = 504
+SIDE_PIXELS = 504
 # (sky, sun, far hills, near hills)
 PALETTES = [
     ("#FDE3CF", "#F29D52", "#B5651D", "#6B3410"),
@@ -17,12 +17,12 @@ def draw_landscape(index: int) -> bytes:
     """Return a PNG that stands in for a page's preview image."""
     random = Random(index)
     sky, sun, *hill_colors = PALETTES[index % len(PALETTES)]
-    image = Image.new("RGB", (SIZE, SIZE), sky)
+    image = Image.new("RGB", (SIDE_PIXELS, SIDE_PIXELS), sky)
     canvas = ImageDraw.Draw(image)
     canvas.circle((random.randint(130, 370), 150), 70, sun)
     for horizon, color in zip((270, 390), hill_colors, strict=True):
         ridge = [(step * 126, horizon + (-1) ** step * random.randint(15, 60)) for step in range(5)]
-        canvas.polygon([*ridge, (SIZE, SIZE), (0, SIZE)], color)
+        canvas.polygon([*ridge, (SIDE_PIXELS, SIDE_PIXELS), (0, SIDE_PIXELS)], color)
     output = io.BytesIO()
     image.save(output, "PNG")
     return output.getvalue()
