@@ -1,10 +1,10 @@
 """Configuration, read from environment variables."""
 
 import hmac
-from typing import Annotated
+from typing import Annotated, get_args
 from urllib.parse import urlsplit
 
-from pydantic import Field, HttpUrl, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import SettingsConfigDict
 
 from atajo.core.settings.accounts import AccountSettings
@@ -25,6 +25,14 @@ class Settings(AccountSettings, BillingSettings, ServerSettings):
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     short_base_url: str
     daily_link_limit: int = 100
+
+    @field_validator("smtp", "apple", "google", "appstore", "play", "issuer", "sri", mode="before")
+    @classmethod
+    def ignore_unrelated_variables(cls, values: object, info: ValidationInfo) -> object:
+        """GOOGLE_CLOUD_PROJECT has the prefix of `google`, but must not enable that integration."""
+        model, _ = get_args(cls.model_fields[str(info.field_name)].annotation)
+        is_unrelated = isinstance(values, dict) and values.keys().isdisjoint(model.model_fields)
+        return None if is_unrelated else values
 
     @field_validator("short_base_url")
     @classmethod
