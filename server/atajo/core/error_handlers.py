@@ -1,4 +1,4 @@
-"""Converts every expected exception to the API's one error shape."""
+"""Converts every expected exception to the API's one error shape, or to a visitor's page."""
 
 import logging
 from http import HTTPStatus
@@ -6,12 +6,13 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from pydantic import BaseModel, JsonValue
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from atajo.core.errors import AppError, InvalidInputError, UnavailableError
+from atajo.core.pages import get_request_locale, render_notice
 
 logger = logging.getLogger(__name__)
 
@@ -44,11 +45,20 @@ def register_error_handlers(app: FastAPI) -> None:
         app.add_exception_handler(exception_type, handle_exception)
 
 
-async def handle_exception(request: Request, exception: Exception) -> JSONResponse:
+async def handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
+    if is_page_request(request):
+        is_server_error = error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
+        notice_name = "unavailable" if is_server_error else "not_found"
+        return render_notice(await get_request_locale(request), notice_name, error.status_code)
     headers = exception.headers if isinstance(exception, HTTPException) else error.headers
     body = ErrorResponse(code=error.code, message=error.message, details=error.details)
     return JSONResponse(body.model_dump(), error.status_code, headers)
+
+
+def is_page_request(request: Request) -> bool:
+    is_browser = "text/html" in request.headers.get("accept", "")
+    return is_browser and request.scope["path"].startswith("/app/")
 
 
 def convert_exception(exception: Exception) -> AppError:
