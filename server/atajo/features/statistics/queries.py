@@ -16,54 +16,56 @@ Breakdowns = dict[str, list[dict[str, Any]]]
 
 
 class Breakdown(NamedTuple):
-    source: str
     columns: str
     row_limit: int | None = None
 
 
+# Each is a table of the statement, with one row for each value of its columns.
 BREAKDOWNS = {
-    "buckets": Breakdown("series", "bucket"),
-    "countries": Breakdown("regions", "country", MAX_BREAKDOWN_ROW_COUNT),
-    "regions": Breakdown("regions", "country, region", MAX_BREAKDOWN_ROW_COUNT),
-    "cities": Breakdown("locations", "country, region, city", MAX_BREAKDOWN_ROW_COUNT),
-    "referrers": Breakdown("traffic", "referrer_host", MAX_BREAKDOWN_ROW_COUNT),
-    "device_types": Breakdown("traffic", "device_type"),
-    "click_sources": Breakdown("traffic", "click_source"),
+    "buckets": Breakdown("bucket"),
+    "countries": Breakdown("country", MAX_BREAKDOWN_ROW_COUNT),
+    "regions": Breakdown("country, region", MAX_BREAKDOWN_ROW_COUNT),
+    "cities": Breakdown("country, region, city", MAX_BREAKDOWN_ROW_COUNT),
+    "referrers": Breakdown("referrer_host", MAX_BREAKDOWN_ROW_COUNT),
+    "device_types": Breakdown("device_type"),
+    "click_sources": Breakdown("click_source"),
 }
 
-# Both define the same three sources.
-CLICK_SOURCES = """
-    matched AS NOT MATERIALIZED (
-        SELECT * FROM clicks WHERE link_id = ANY(:link_ids) AND clicked_at >= :start_time
-    ), series AS (
-        SELECT width_bucket(clicked_at, :start_times) AS bucket, count(*) AS click_count
-        FROM matched GROUP BY bucket
-    ), locations AS (
-        SELECT country, region, city, count(*) AS click_count
-        FROM matched GROUP BY country, region, city
-    ), traffic AS (
-        SELECT referrer_host, device_type, click_source, count(*) AS click_count
-        FROM matched GROUP BY referrer_host, device_type, click_source
-    )
+# sum() of a bigint is a numeric, which is slower to add and to sort.
+TOTAL = "CAST(sum(click_count) AS bigint) AS click_count"
+# Both define `buckets`, `cities` and `traffic`.
+TABLES_FROM_CLICKS = """
+    grouped AS (
+        SELECT width_bucket(clicked_at, :start_times) AS bucket, country, region, city,
+            referrer_host, device_type, click_source, count(*) AS click_count
+        FROM clicks WHERE link_id = ANY(:link_ids) AND clicked_at >= :start_time
+        GROUP BY GROUPING SETS (
+            bucket, (country, region, city), (referrer_host, device_type, click_source)
+        )
+    ),
+    buckets AS (SELECT * FROM grouped WHERE bucket IS NOT NULL),
+    cities AS (SELECT * FROM grouped WHERE city IS NOT NULL),
+    traffic AS (SELECT * FROM grouped WHERE referrer_host IS NOT NULL)
 """
-AGGREGATE_SOURCES = """
-    series AS (
-        SELECT greatest(width_bucket(day, :dates), 1) AS bucket, click_count
-        FROM daily_clicks WHERE link_id = ANY(:link_ids)
-    ), locations AS (
-        SELECT country, region, city, sum(click_count) AS click_count
+TABLES_FROM_AGGREGATES = f"""
+    buckets AS (
+        SELECT greatest(width_bucket(day, :dates), 1) AS bucket, {TOTAL}
+        FROM daily_clicks WHERE link_id = ANY(:link_ids) GROUP BY bucket
+    ), cities AS (
+        SELECT country, region, city, {TOTAL}
         FROM location_clicks WHERE link_id = ANY(:link_ids) GROUP BY country, region, city
     ), traffic AS (
-        SELECT referrer_host, device_type, click_source, sum(click_count) AS click_count
+        SELECT referrer_host, device_type, click_source, {TOTAL}
         FROM traffic_clicks WHERE link_id = ANY(:link_ids)
         GROUP BY referrer_host, device_type, click_source
     )
 """
-REGION_SOURCE = """
-    regions AS (
-        SELECT country, region, sum(click_count) AS click_count
-        FROM locations GROUP BY country, region
-    )
+DERIVED_TABLES = f"""
+    regions AS (SELECT country, region, {TOTAL} FROM cities GROUP BY country, region),
+    countries AS (SELECT country, {TOTAL} FROM regions GROUP BY country),
+    referrers AS (SELECT referrer_host, {TOTAL} FROM traffic GROUP BY referrer_host),
+    device_types AS (SELECT device_type, {TOTAL} FROM traffic GROUP BY device_type),
+    click_sources AS (SELECT click_source, {TOTAL} FROM traffic GROUP BY click_source)
 """
 # The default work_mem makes the grouping spill to disk, and JIT compilation outlasts the query.
 TUNE_TRANSACTION = text("SET LOCAL work_mem = '64MB'; SET LOCAL jit = off")
@@ -74,27 +76,23 @@ COUNT_CLICKS_BY_LINK = text("""
 """)
 
 
-def build_breakdown_subquery(breakdown: Breakdown) -> str:
-    return f"""
+def build_breakdown_column(name: str, breakdown: Breakdown) -> str:
+    return f"""(
         SELECT coalesce(json_agg(ranked), '[]') FROM (
-            SELECT {breakdown.columns}, sum(click_count) AS click_count
-            FROM {breakdown.source} GROUP BY {breakdown.columns}
-            ORDER BY sum(click_count) DESC, {breakdown.columns} LIMIT {breakdown.row_limit or "ALL"}
+            SELECT {breakdown.columns}, click_count FROM {name}
+            ORDER BY click_count DESC, {breakdown.columns} LIMIT {breakdown.row_limit or "ALL"}
         ) AS ranked
-    """
+    ) AS {name}"""
 
 
-def build_statement(sources: str) -> TextClause:
+def build_statement(tables: str) -> TextClause:
     """One statement reads one snapshot, so the graph and the breakdowns add up to one number."""
-    subqueries = (
-        f"({build_breakdown_subquery(breakdown)}) AS {name}"
-        for name, breakdown in BREAKDOWNS.items()
-    )
-    return text(f"WITH {sources}, {REGION_SOURCE} SELECT {', '.join(subqueries)}")
+    columns = (build_breakdown_column(name, breakdown) for name, breakdown in BREAKDOWNS.items())
+    return text(f"WITH {tables}, {DERIVED_TABLES} SELECT {', '.join(columns)}")
 
 
-SELECT_FROM_CLICKS = build_statement(CLICK_SOURCES)
-SELECT_FROM_AGGREGATES = build_statement(AGGREGATE_SOURCES)
+SELECT_FROM_CLICKS = build_statement(TABLES_FROM_CLICKS)
+SELECT_FROM_AGGREGATES = build_statement(TABLES_FROM_AGGREGATES)
 
 
 def select_breakdowns(session: Session, link_ids: Iterable[int], period: Period) -> Breakdowns:
