@@ -3,11 +3,12 @@
 import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import literal, tuple_
+from sqlalchemy import bindparam, tuple_
 from sqlmodel import Session
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
@@ -65,19 +66,35 @@ class Keyset:
             ) from error
 
 
+@lru_cache(maxsize=64)
+def build_page_statement(statement: Any, keyset: Keyset, has_cursor: bool) -> Any:
+    """Cached, because SQLAlchemy takes longer to prepare a new statement than to run a page."""
+    if has_cursor:
+        bounds = (
+            bindparam(f"cursor_{index}", type_=column.type)
+            for index, column in enumerate(keyset.columns)
+        )
+        statement = statement.where(tuple_(*keyset.columns) < tuple_(*bounds))
+    order = (column.desc() for column in keyset.columns)
+    return statement.order_by(*order).limit(bindparam("row_limit"))
+
+
 def select_page(
     session: Session,
     statement: Select[RowT] | SelectOfScalar[RowT],
     keyset: Keyset,
     page_request: PageRequest,
+    **parameters: object,
 ) -> tuple[Sequence[RowT], str | None]:
-    """Return one page of `statement` and the cursor of the next page, if there is one."""
-    if page_request.cursor:
-        key = keyset.decode_cursor(page_request.cursor)
-        bounds = map(literal, key, (column.type for column in keyset.columns))
-        statement = statement.where(tuple_(*keyset.columns) < tuple_(*bounds))
-    statement = statement.order_by(*(column.desc() for column in keyset.columns))
-    rows = session.exec(statement.limit(page_request.limit + 1)).all()
+    """Return one page of `statement` and the cursor of the next page, if there is one.
+
+    `parameters` are the values of the statement's named `bindparam`s.
+    """
+    key = keyset.decode_cursor(page_request.cursor) if page_request.cursor else ()
+    parameters |= {f"cursor_{index}": value for index, value in enumerate(key)}
+    parameters["row_limit"] = page_request.limit + 1
+    page_statement = build_page_statement(statement, keyset, has_cursor=bool(key))
+    rows = session.exec(page_statement, params=parameters).all()
     page_rows = rows[: page_request.limit]
     has_next_page = len(rows) > page_request.limit
     return page_rows, keyset.encode_cursor(page_rows[-1]) if has_next_page else None

@@ -34,7 +34,8 @@ class Link(SQLModel, table=True):
             postgresql_where=text("idempotency_key IS NOT NULL"),
         ),
         Index(
-            "links_search_idx",
+            "links_owner_search_idx",
+            "owner_id",
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},

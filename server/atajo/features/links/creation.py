@@ -10,8 +10,9 @@ from atajo.features.links.insertion import NewLink, insert_links
 from atajo.features.links.labels import normalize_tags, normalize_title
 from atajo.features.links.quota import consume_quota, create_quota_error
 from atajo.features.links.rules import lock_usable_domains, validate_expiry_time, validate_publisher
-from atajo.features.links.schemas import LinkCreate
+from atajo.features.links.schemas import LinkCreate, LinkResponse
 from atajo.features.links.slugs import validate_slug
+from atajo.features.links.views import get_link_response
 from atajo.models.link import DEFAULT_DOMAIN, Link
 from atajo.models.user import User
 
@@ -26,14 +27,14 @@ def create_link(
     owner: User,
     request: LinkCreate,
     idempotency_key: str | None = None,
-) -> int:
-    """Return the ID of the new link, or of the one that `idempotency_key` already created."""
+) -> LinkResponse:
+    """Return the new link, or the one that `idempotency_key` already created."""
     # This waits for a concurrent request with the same key, whose link is then visible below.
     remaining_count = consume_quota(session, settings, owner.id, 1)
     existing_id = find_link_id(session, owner, idempotency_key) if idempotency_key else None
     if existing_id is not None:
         session.rollback()
-        return existing_id
+        return get_link_response(session, settings, existing_id)
 
     link = build_new_link(session, settings, owner, request)
     link.idempotency_key = idempotency_key
@@ -44,8 +45,9 @@ def create_link(
         raise create_slug_taken_error()
     if link.id is None:
         raise UnavailableError("slug_generation_failed", "Every generated slug was taken.")
+    response = get_link_response(session, settings, link.id)
     session.commit()
-    return link.id
+    return response
 
 
 def create_slug_taken_error() -> ConflictError:

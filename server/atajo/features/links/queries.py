@@ -1,9 +1,10 @@
 """Reads of one member's links."""
 
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal_column
+from sqlalchemy import ColumnElement, and_, bindparam, func, literal_column
 from sqlmodel import Session, col, select
 
 from atajo.core.errors import NotFoundError
@@ -18,23 +19,28 @@ from atajo.models.link import Link, LinkCounter
 MAX_LISTED_TAG_COUNT = 200
 # Spelled like the predicate of links_owner_tagged_idx, so that PostgreSQL can use that index.
 HAS_TAGS = col(Link.tags) != literal_column("'{}'")
+OWNER_ID: ColumnElement[UUID] = bindparam("owner_id")
 
-KEYSETS = {
-    LinkSort.NEWEST: Keyset(
-        [Link.created_at, Link.id],
-        tuple[datetime, int],
-        lambda view: (view.Link.created_at, view.Link.id),
+
+def match_owned_links(owner_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    return and_(col(Link.owner_id) == owner_id, col(Link.deleted_at).is_(None))
+
+
+SELECT_OWNED_VIEWS = SELECT_LINK_VIEWS.where(match_owned_links(OWNER_ID))
+LISTS_BY_SORT = {
+    LinkSort.NEWEST: (
+        SELECT_OWNED_VIEWS,
+        Keyset([Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id")),
     ),
-    LinkSort.CLICKS: Keyset(
-        [LinkCounter.click_count, LinkCounter.link_id],
-        tuple[int, int],
-        lambda view: (view.click_count, view.Link.id),
+    LinkSort.CLICKS: (
+        SELECT_OWNED_VIEWS.where(col(LinkCounter.owner_id) == OWNER_ID),
+        Keyset(
+            [LinkCounter.click_count, LinkCounter.link_id],
+            tuple[int, int],
+            attrgetter("clicks", "id"),
+        ),
     ),
 }
-
-
-def match_owned_links(owner_id: UUID) -> ColumnElement[bool]:
-    return and_(col(Link.owner_id) == owner_id, col(Link.deleted_at).is_(None))
 
 
 def get_owned_link(session: Session, owner_id: UUID, link_id: int, lock: bool = False) -> Link:
@@ -54,14 +60,12 @@ def list_links(
     tag: str = "",
     sort: LinkSort = LinkSort.NEWEST,
 ) -> Page[LinkResponse]:
-    statement = SELECT_LINK_VIEWS.where(match_owned_links(owner_id))
+    statement, keyset = LISTS_BY_SORT[sort]
     if search_text := collapse_whitespace(search):
-        statement = statement.where(match_search(session, search_text))
+        statement = statement.where(match_search(session, owner_id, search_text))
     if tag:
         statement = statement.where(HAS_TAGS, col(Link.tags).contains([tag.lower()]))
-    if sort == LinkSort.CLICKS:
-        statement = statement.where(LinkCounter.owner_id == owner_id)
-    views, next_cursor = select_page(session, statement, KEYSETS[sort], page_request)
+    views, next_cursor = select_page(session, statement, keyset, page_request, owner_id=owner_id)
     items = [build_link_response(settings, view) for view in views]
     return Page(items=items, next_cursor=next_cursor)
 

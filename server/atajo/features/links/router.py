@@ -31,8 +31,7 @@ def create_link(
     settings: SettingsDep,
     idempotency_key: Annotated[str | None, Header(max_length=128)] = None,
 ) -> LinkResponse:
-    link_id = creation.create_link(session, settings, user, request, idempotency_key or None)
-    return get_link_response(session, settings, link_id)
+    return creation.create_link(session, settings, user, request, idempotency_key or None)
 
 
 @router.get("/links")

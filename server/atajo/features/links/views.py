@@ -1,9 +1,11 @@
 """A link as its owner sees it."""
 
 from datetime import timedelta
+from typing import Any
 
-from sqlalchemy import bindparam
+from sqlalchemy import Row, bindparam, false, func
 from sqlmodel import Session, and_, col, select
+from sqlmodel.sql.expression import Select
 
 from atajo.core.settings import Settings
 from atajo.features.links.availability import CURRENT_TIME, UNAVAILABLE_REASON, UnavailableReason
@@ -24,12 +26,31 @@ IS_PREVIEW_PENDING = (
     .where(PreviewRequest.link_id == Link.id)
     .scalar_subquery()
 )
-SELECT_LINK_VIEWS = select(
-    Link, col(LinkCounter.click_count), UNAVAILABLE_REASON, IS_PREVIEW_PENDING
-).join(LinkCounter)
+# Plain columns load several times faster than `Link` objects. Those that need no conversion have
+# the names of `LinkResponse` fields.
+SELECT_LINK_VIEWS: Select[Any] = Select(
+    col(Link.id),
+    col(Link.owner_id),
+    col(Link.domain),
+    col(Link.slug),
+    col(Link.long_url),
+    col(Link.title),
+    col(Link.is_custom_title),
+    col(Link.thumbnail_key),
+    func.coalesce(IS_PREVIEW_PENDING, false()).label("is_preview_pending"),
+    col(Link.published_at).is_not(None).label("is_public"),
+    col(Link.is_custom_slug),
+    col(LinkCounter.click_count).label("clicks"),
+    UNAVAILABLE_REASON.label("unavailable_reason"),
+    col(Link.paused_at).is_not(None).label("is_paused"),
+    col(Link.expires_at),
+    col(Link.fallback_url),
+    col(Link.tags),
+    col(Link.broken_at).is_not(None).label("is_broken"),
+    col(Link.created_at),
+    col(Link.updated_at),
+).join_from(Link, LinkCounter)
 SELECT_LINK_VIEW = SELECT_LINK_VIEWS.where(col(Link.id) == bindparam("link_id"))
-
-LinkView = tuple[Link, int, str | None, bool | None]
 
 
 def get_link_response(session: Session, settings: Settings, link_id: int) -> LinkResponse:
@@ -37,38 +58,21 @@ def get_link_response(session: Session, settings: Settings, link_id: int) -> Lin
     return build_link_response(settings, view)
 
 
-def build_link_response(settings: Settings, view: LinkView) -> LinkResponse:
-    link, click_count, reason, is_preview_pending = view
-    return LinkResponse(
-        id=link.id,
-        owner_id=link.owner_id,
-        domain=get_display_domain(settings, link.domain),
-        slug=link.slug,
-        short_url=build_short_url(settings, link.domain, link.slug),
-        long_url=link.long_url,
-        title=link.title,
-        is_custom_title=link.is_custom_title,
-        preview_image_url=build_thumbnail_url(settings, link),
-        is_preview_pending=bool(is_preview_pending),
-        is_public=link.published_at is not None,
-        is_custom_slug=link.is_custom_slug,
-        clicks=click_count,
-        status=get_link_status(reason),
-        unavailable_reason=UnavailableReason(reason) if reason else None,
-        is_paused=link.paused_at is not None,
-        expires_at=link.expires_at,
-        fallback_url=link.fallback_url,
-        tags=link.tags,
-        is_broken=link.broken_at is not None,
-        created_at=link.created_at,
-        updated_at=link.updated_at,
-    )
+def build_link_response(settings: Settings, view: Row[Any]) -> LinkResponse:
+    fields = build_response_fields(settings, view)
+    return LinkResponse(**fields, status=get_link_status(fields["unavailable_reason"]))
 
 
-def build_thumbnail_url(settings: Settings, link: Link) -> str | None:
-    if link.thumbnail_key is None:
-        return None
-    return f"{settings.short_base_url}/app/thumbnails/{link.thumbnail_key}"
+def build_response_fields(settings: Settings, row: Row[Any]) -> dict[str, Any]:
+    """Return the columns of `row`, with `domain`, `slug` and `thumbnail_key` made into URLs."""
+    fields = row._asdict()
+    domain, thumbnail_key = fields["domain"], fields.pop("thumbnail_key")
+    thumbnail_url = f"{settings.short_base_url}/app/thumbnails/{thumbnail_key}"
+    return fields | {
+        "domain": get_display_domain(settings, domain),
+        "short_url": build_short_url(settings, domain, fields["slug"]),
+        "preview_image_url": thumbnail_url if thumbnail_key else None,
+    }
 
 
 def get_link_status(reason: str | None) -> LinkStatus:

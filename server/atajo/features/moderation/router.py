@@ -6,7 +6,7 @@ from atajo.dependencies import SessionDep, SettingsDep
 from atajo.features.auth.dependencies import CurrentUser
 from atajo.features.moderation import reports, user_blocks
 from atajo.features.moderation.schemas import BlockResponse, ReportCreate
-from atajo.features.posts.service import get_post_row, get_public_user
+from atajo.features.posts.service import get_posted_link, get_public_user
 
 router = APIRouter(tags=["moderation"])
 
@@ -20,7 +20,7 @@ def report_post(
     settings: SettingsDep,
 ) -> None:
     reports.enforce_report_limit(session, settings, str(user.id))
-    link, _ = get_post_row(session, post_id)
+    link = get_posted_link(session, post_id)
     reports.report_link(session, settings, user, link, request)
 
 

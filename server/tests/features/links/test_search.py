@@ -1,6 +1,7 @@
 import pytest
 
-from tests.factories import create_link
+from atajo.features.links import search as search_module
+from tests.factories import create_link, create_user
 
 
 @pytest.fixture(autouse=True)
@@ -37,3 +38,22 @@ def test_search_reads_wildcards_literally(list_slugs, search):
 @pytest.mark.parametrize("search", ["missing", "promo https", "'; --", "a/b"])
 def test_search_without_match_is_empty(list_slugs, search):
     assert list_slugs(search=search) == []
+
+
+def test_search_ignores_links_of_other_members(session, list_slugs):
+    create_link(session, create_user(session), title="Bakery")
+
+    assert list_slugs(search="bakery") == []
+
+
+def test_common_search_lists_every_match(session, member, list_slugs):
+    match_count = search_module.COMMON_SAMPLE_MATCH_COUNT + 1
+    slugs = [create_link(session, member, title="Bakery").slug for _ in range(match_count)]
+
+    assert list_slugs(search="bakery") == slugs[::-1]
+
+
+def test_search_with_more_matches_than_a_rare_one_lists_every_match(list_slugs, monkeypatch):
+    monkeypatch.setattr(search_module, "MAX_RARE_MATCH_COUNT", 1)
+
+    assert list_slugs(search="https") == ["other", "sale", "Promo"]
