@@ -39,7 +39,7 @@ test('acceptance check 5: three visits appear in the total, the graph and the Co
   await expect(app.getByRole('listitem', { name: 'Ecuador, 3 clicks, 100%' })).toBeVisible();
 });
 
-test('opening the short link in a browser raises the count on its card', async ({
+test('opening the short link in a browser increments the count on its card', async ({
   app,
   member,
   link,
@@ -77,7 +77,7 @@ test('a paused link stops redirecting', async ({ app, member, link, request }) =
   await expect.poll(fetchPage).toContain('paused');
 });
 
-test('a deleted link answers 410', async ({ app, member, link, request }) => {
+test('a deleted link returns 410', async ({ app, member, link, request }) => {
   await app.open({ member, route: ['LinkDetail', { linkId: link.id }] });
   await app.getByRole('button', { name: 'Link options' }).click();
   await app.getByRole('button', { name: 'Delete link' }).click();

@@ -7,9 +7,11 @@ import { createThemedStyles } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
 import { useFormatters } from '../../services/i18n/useFormatters';
 
+const MAX_FONT_SCALE = 2;
 const MIN_SHOWN_SHARE = 0.01;
 const DIGIT_WIDTH = 9.5;
 const SHARE_WIDTH = 36;
+const MIN_TRACK_WIDTH = 112;
 
 export const BAR_HEIGHT = 34;
 
@@ -18,7 +20,7 @@ export function BreakdownRow({ row: { label, detail, icon, clickCount }, maxCoun
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber, formatPercent } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   const share = clickCount / rangeClicks;
   const shareText =
@@ -34,7 +36,7 @@ export function BreakdownRow({ row: { label, detail, icon, clickCount }, maxCoun
       aria-label={summaryParts.filter(Boolean).join(', ')}
       style={styles.row}
     >
-      <View style={styles.track}>
+      <View style={[styles.track, { flexBasis: MIN_TRACK_WIDTH * fontScale }]}>
         <View style={[styles.bar, { width: `${(100 * clickCount) / maxCount}%` }]} />
         <View style={styles.labels}>
           {icon && <Icon icon={icon} color="primary" size={16} />}
@@ -43,28 +45,36 @@ export function BreakdownRow({ row: { label, detail, icon, clickCount }, maxCoun
               {label}
             </Text>
             {Boolean(detail) && (
-              <Text variant="caption" color="textSecondary" style={styles.name}>
+              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
                 {detail}
               </Text>
             )}
           </View>
         </View>
       </View>
-      <View style={[styles.figure, { minWidth: countWidth }]}>
-        <Text weight={600}>{formatNumber(clickCount)}</Text>
-      </View>
-      <View style={[styles.figure, { minWidth: SHARE_WIDTH * fontScale }]}>
-        <Text variant="caption" color="textSecondary">
-          {shareText}
-        </Text>
+      <View style={styles.values}>
+        <View style={[styles.value, { minWidth: countWidth }]}>
+          <Text weight={600}>{formatNumber(clickCount)}</Text>
+        </View>
+        <View style={[styles.value, { minWidth: SHARE_WIDTH * fontScale }]}>
+          <Text variant="caption" color="textSecondary">
+            {shareText}
+          </Text>
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  track: { flex: 1, minHeight: BAR_HEIGHT, justifyContent: 'center', marginEnd: spacing.xs },
+  // With large text, the values wrap below the bar.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  track: { flexGrow: 1, flexShrink: 1, minHeight: BAR_HEIGHT, justifyContent: 'center' },
   bar: {
     position: 'absolute',
     top: 0,
@@ -78,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 10,
+    paddingStart: 10,
     paddingVertical: spacing.xs,
   },
   names: {
@@ -89,5 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.xs,
   },
   name: { flexShrink: 1 },
-  figure: { alignItems: 'flex-end' },
+  values: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  value: { alignItems: 'flex-end' },
 }));

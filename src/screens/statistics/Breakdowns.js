@@ -29,7 +29,7 @@ function GeolocationAttribution() {
   );
 }
 
-/** Where and how the clicks of the statistics `query` happened. */
+/** The location and traffic breakdowns of the statistics `query`. */
 export function Breakdowns({ query: { data: statistics, error } }) {
   const { t, i18n } = useTranslation();
   const [level, setLevel] = useState(LOCATION_LEVELS[0]);

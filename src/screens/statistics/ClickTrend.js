@@ -22,7 +22,7 @@ function getDirection(difference) {
   return difference > 0 ? 'up' : 'down';
 }
 
-/** The change from the previous period. All-time has none. */
+/** The change from the previous period. `previousRangeClicks` is null for the all-time range. */
 export function ClickTrend({ overview: { rangeClicks, previousRangeClicks, timeSeries } }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();

@@ -14,7 +14,7 @@ const RANGES = ['7d', '30d', 'all'];
 
 export const DEFAULT_RANGE = '30d';
 
-function RangeClicks({ statistics, isPreviousRange, aside }) {
+function RangeClicks({ statistics, isPreviousRange, trailing }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const count = statistics.rangeClicks;
@@ -30,15 +30,15 @@ function RangeClicks({ statistics, isPreviousRange, aside }) {
           <Text variant="display">{formatNumber(count)}</Text>
           <Text color="textSecondary">{t('statistics.clickUnit', { count })}</Text>
         </View>
-        {aside}
+        {trailing}
       </View>
       <ClickChart statistics={statistics} />
     </View>
   );
 }
 
-/** The range tabs, count and graph of the statistics `query`. `aside` goes beside the count. */
-export function ClicksCard({ query, range, onRangeChange, aside }) {
+/** The range tabs, count and graph of the statistics `query`. `trailing` follows the count. */
+export function ClicksCard({ query, range, onRangeChange, trailing }) {
   const { t } = useTranslation();
   const { data, error, isPlaceholderData, refetch } = query;
   return (
@@ -49,10 +49,12 @@ export function ClicksCard({ query, range, onRangeChange, aside }) {
         value={range}
         onChange={onRangeChange}
       />
-      {data && <RangeClicks statistics={data} isPreviousRange={isPlaceholderData} aside={aside} />}
+      {data && (
+        <RangeClicks statistics={data} isPreviousRange={isPlaceholderData} trailing={trailing} />
+      )}
       {!data && error && (
         <>
-          {aside}
+          {trailing}
           <ErrorState error={error} onRetry={refetch} />
         </>
       )}

@@ -9,17 +9,17 @@ import { removeScheme } from '../../utils/displayUrl';
 export function DeleteLinkSheet({ link, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deletion = useDeleteLink();
+  const deleteMutation = useDeleteLink();
 
-  function leaveDeletedLink() {
+  function handleDeleted() {
     onClose();
     showToast(t('statistics.toast.deleted'));
     navigation.goBack();
   }
 
-  function cancelDeletion() {
-    if (deletion.isError) {
-      deletion.reset();
+  function closeSheet() {
+    if (deleteMutation.isError) {
+      deleteMutation.reset();
     }
     onClose();
   }
@@ -27,13 +27,13 @@ export function DeleteLinkSheet({ link, isOpen, onClose }) {
   return (
     <ConfirmSheet
       isOpen={isOpen}
-      onClose={cancelDeletion}
+      onClose={closeSheet}
       title={t('statistics.delete.title')}
       message={t('statistics.delete.message', { shortUrl: removeScheme(link.shortUrl) })}
       confirmLabel={t('statistics.delete.confirm')}
-      isLoading={deletion.isPending}
-      error={deletion.error}
-      onConfirm={() => deletion.mutate(link.id, { onSuccess: leaveDeletedLink })}
+      isLoading={deleteMutation.isPending}
+      error={deleteMutation.error}
+      onConfirm={() => deleteMutation.mutate(link.id, { onSuccess: handleDeleted })}
     />
   );
 }

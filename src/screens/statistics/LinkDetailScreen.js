@@ -27,7 +27,7 @@ function isLinkMissing({ error }) {
   return error?.code === 'link_not_found';
 }
 
-/** Polls the link while its screen is in front and the server is reachable. */
+/** Polls the link while its screen is focused and the server is reachable. */
 function usePolledLink(linkId) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -54,7 +54,11 @@ export function LinkDetailScreen({ route, navigation }) {
           icon={Unlink}
           title={t('statistics.missing.title')}
           message={t('errors.link_not_found')}
-          action={{ label: t('statistics.missing.action'), onPress: () => navigation.goBack() }}
+          action={{
+            label: t('statistics.missing.action'),
+            variant: 'secondary',
+            onPress: navigation.goBack,
+          }}
         />
       </Screen>
     );
@@ -68,6 +72,7 @@ export function LinkDetailScreen({ route, navigation }) {
   }
 
   const totalClicks = Math.max(link?.clicks ?? 0, statisticsQuery.data?.totalClicks ?? 0);
+  const isTotalRedundant = range === 'all' && Boolean(statisticsQuery.data);
   return (
     <Screen
       title={title}
@@ -88,10 +93,12 @@ export function LinkDetailScreen({ route, navigation }) {
         query={statisticsQuery}
         range={range}
         onRangeChange={setRange}
-        aside={
-          <Text variant="caption" color="textSecondary">
-            {t('statistics.totalClicks', { total: totalClicks })}
-          </Text>
+        trailing={
+          !isTotalRedundant && (
+            <Text variant="caption" color="textSecondary">
+              {t('statistics.totalClicks', { total: totalClicks })}
+            </Text>
+          )
         }
       />
       <Breakdowns query={statisticsQuery} />

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { LabeledValue } from '../../components/LabeledValue';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { TitledCard } from './TitledCard';
 
-/** Everything that is set on `link`, with its URLs in full. */
+/** The non-empty fields of `link`, with untruncated URLs. */
 export function LinkDetailsCard({ link }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -27,15 +26,8 @@ export function LinkDetailsCard({ link }) {
     <TitledCard title={t('statistics.details.title')}>
       {fields
         .filter(({ value }) => value)
-        .map(({ label, value, isLtr }) => (
-          <View key={label}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text selectable isLtr={isLtr}>
-              {value}
-            </Text>
-          </View>
+        .map((field) => (
+          <LabeledValue key={field.label} {...field} />
         ))}
     </TitledCard>
   );

@@ -24,7 +24,7 @@ import { DeleteLinkSheet } from './DeleteLinkSheet';
 import { useLinkToggles } from './useLinkToggles';
 
 // For any other reason an operator has disabled the link, and resuming it would change nothing.
-const OWNER_REASONS = [null, 'paused', 'expired'];
+const OWNER_CONTROLLED_REASONS = [null, 'paused', 'expired'];
 
 /** The header button of Link detail, and the sheets that it opens. */
 export function LinkMenu({ link }) {
@@ -33,7 +33,7 @@ export function LinkMenu({ link }) {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { isPublic, setPublic, setPaused } = useLinkToggles(link);
-  const clickExport = useExportDailyClicks(link);
+  const exportMutation = useExportDailyClicks(link);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -48,7 +48,7 @@ export function LinkMenu({ link }) {
   }
 
   function exportClicks() {
-    clickExport.mutate(undefined, {
+    exportMutation.mutate(undefined, {
       onSuccess: closeSheet,
       onError: (error) => showErrorToast(getErrorMessage(error)),
     });
@@ -87,15 +87,15 @@ export function LinkMenu({ link }) {
             disabled={!isOnline}
             onValueChange={setPublic}
           />
-          {OWNER_REASONS.includes(link.unavailableReason) && (
+          {OWNER_CONTROLLED_REASONS.includes(link.unavailableReason) && (
             <ListRow {...pauseRow} trailing={null} disabled={!isOnline} onPress={togglePause} />
           )}
           <ListRow
             icon={Download}
             label={t('statistics.menu.export')}
             description={t('statistics.menu.exportHint')}
-            trailing={clickExport.isPending ? <Spinner /> : null}
-            disabled={!isOnline || clickExport.isPending}
+            trailing={exportMutation.isPending ? <Spinner /> : null}
+            disabled={!isOnline || exportMutation.isPending}
             onPress={exportClicks}
           />
         </ListGroup>

@@ -7,7 +7,7 @@ import { useFormatters } from '../../services/i18n/useFormatters';
 import { getDisplayHost } from '../../utils/displayUrl';
 import { useLinkToggles } from './useLinkToggles';
 
-/** Says why `link` does not reach its destination, and offers the remedy. */
+/** Shows why `link` is unavailable or broken, with the action that resolves it. */
 export function LinkNotice({ link }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,27 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DestinationThumbnail } from '../../components/DestinationThumbnail';
 import { DestinationUrl } from '../../components/DestinationUrl';
 import { ShortUrl } from '../../components/ShortUrl';
 import { spacing } from '../../components/theme/tokens';
-import { Thumbnail } from '../../components/Thumbnail';
-import { Touchable } from '../../components/Touchable';
-import { useUrlActions } from '../../components/useUrlActions';
-import { getLinkTitle } from '../../utils/displayUrl';
 
 export function LinkSummary({ link }) {
-  const { t } = useTranslation();
-  const { openUrl } = useUrlActions();
-  const title = getLinkTitle(link);
   return (
     <View style={styles.row}>
-      <Touchable
-        role="link"
-        aria-label={t('common.openDestination', { title })}
-        onPress={() => openUrl(link.longUrl)}
-      >
-        <Thumbnail link={link} />
-      </Touchable>
+      <DestinationThumbnail link={link} />
       <View style={styles.urls}>
         <ShortUrl shortUrl={link.shortUrl} variant="subtitle" />
         <DestinationUrl longUrl={link.longUrl} />

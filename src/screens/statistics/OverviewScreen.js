@@ -28,7 +28,7 @@ export function OverviewScreen() {
         query={query}
         range={range}
         onRangeChange={setRange}
-        aside={overview && <ClickTrend overview={overview} />}
+        trailing={overview && <ClickTrend overview={overview} />}
       />
       {overview?.topLinks.length > 0 && <TopLinksCard topLinks={overview.topLinks} />}
       <Breakdowns query={query} />

@@ -27,12 +27,14 @@ function TopLinkRow({ link, clickCount }) {
     >
       <Thumbnail link={link} size={sizes.touchTarget} />
       <View style={styles.labels}>
-        <Text weight={500} numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text weight={500} numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Text weight={600}>{formatNumber(clickCount)}</Text>
+        </View>
         <ShortUrl shortUrl={link.shortUrl} slugColor="primary" />
       </View>
-      <Text weight={600}>{formatNumber(clickCount)}</Text>
       <Icon icon={ChevronRight} color="textSecondary" size={18} isDirectional />
     </Touchable>
   );
@@ -51,5 +53,7 @@ export function TopLinksCard({ topLinks }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  labels: { flex: 1, marginHorizontal: spacing.sm },
+  labels: { flex: 1, marginStart: spacing.sm },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
 });

@@ -15,32 +15,32 @@ const DEVICE_ICONS = {
 const SOURCE_ICONS = { link: Link, qr: QrCode };
 
 function buildCityDetail({ country, region, city }, cities, language) {
-  const hasNamesake = cities.some(
+  const isNameAmbiguous = cities.some(
     (other) => other.city === city && other.country === country && other.region !== region,
   );
-  const parts = [hasNamesake && region, country && getCountryName(country, language)];
+  const parts = [isNameAmbiguous && region, country && getCountryName(country, language)];
   return parts.filter(Boolean).join(', ');
 }
 
-/** Returns the `BreakdownRow` data of each breakdown in `statistics`, in the language of `i18n`. */
+/** Returns the `BreakdownRow` data of each breakdown in `statistics`, with country names in `language`. */
 export function buildBreakdownRows(statistics, { t, language }) {
-  const unknown = t('statistics.unknown');
+  const unknownLabel = t('statistics.unknown');
   return {
     city: statistics.cities.map((row) => ({
       key: JSON.stringify([row.country, row.region, row.city]),
-      label: row.city ?? unknown,
+      label: row.city ?? unknownLabel,
       detail: buildCityDetail(row, statistics.cities, language),
       clickCount: row.clickCount,
     })),
     region: statistics.regions.map(({ country, region, clickCount }) => ({
       key: JSON.stringify([country, region]),
-      label: region ?? unknown,
+      label: region ?? unknownLabel,
       detail: country && getCountryName(country, language),
       clickCount,
     })),
     country: statistics.countries.map(({ country, clickCount }) => ({
       key: JSON.stringify([country]),
-      label: country ? getCountryName(country, language) : unknown,
+      label: country ? getCountryName(country, language) : unknownLabel,
       clickCount,
     })),
     referrers: statistics.referrers.map(({ referrerHost, clickCount }) => ({

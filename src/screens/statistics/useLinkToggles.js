@@ -4,7 +4,7 @@ import { showErrorToast, showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useUpdateLink } from '../../services/queries/links';
 
-/** Returns `setPublic` and `setPaused`, and `isPublic` as it will be once the server has agreed. */
+/** Returns `setPublic` and `setPaused`, and the optimistic value of `isPublic`. */
 export function useLinkToggles(link) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

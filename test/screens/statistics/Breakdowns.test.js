@@ -30,7 +30,7 @@ test('countries are named in the language of the app', async () => {
   expect(await screen.findByText('Spanien')).toBeOnTheScreen();
 });
 
-test('cities of one name and country are told apart by region', async () => {
+test('cities of one name and country include their region', async () => {
   const cities = [
     { country: 'US', region: 'Oregon', city: 'Portland', clickCount: 2 },
     { country: 'US', region: 'Maine', city: 'Portland', clickCount: 1 },
@@ -49,7 +49,7 @@ test('clicks without a location are Unknown', async () => {
   expect(await findRow('Unknown, 3 clicks, 100%')).toBeOnTheScreen();
 });
 
-test('Show all reveals the remainder of a long breakdown as Other', async () => {
+test('Show all lists the remainder of a long breakdown as Other', async () => {
   const referrers = Array.from({ length: 50 }, (_, index) => ({
     referrerHost: `site${index}.example`,
     clickCount: 10,

@@ -97,7 +97,7 @@ describe('while polling', () => {
     expect(api.getRequests(STATISTICS_ROUTE)).toHaveLength(1);
   });
 
-  test('loaded statistics stay under the offline banner', async () => {
+  test('loaded statistics remain visible offline', async () => {
     const { api } = await renderLinkDetail();
     await findRangeClicks('3 clicks');
 

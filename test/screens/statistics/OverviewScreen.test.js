@@ -21,11 +21,14 @@ test.each([
   [5, 10, 'Down 50%'],
   [10, 10, 'No change'],
   [4, 0, 'Up 4 clicks'],
-])('%d clicks after %d read as "%s"', async (clickCount, previousRangeClicks, expected) => {
-  await renderOverview(buildOverview({ clickCount, previousRangeClicks }));
+])(
+  '%d clicks after %d are summarized as "%s"',
+  async (clickCount, previousRangeClicks, expected) => {
+    await renderOverview(buildOverview({ clickCount, previousRangeClicks }));
 
-  expect(await screen.findByText(expected)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
 
 test('all-time has no comparison', async () => {
   const { user } = await renderOverview(({ query }) =>
@@ -54,7 +57,7 @@ test('shows the breakdowns', async () => {
   expect(await screen.findByRole('listitem', { name: /^Quito/ })).toBeOnTheScreen();
 });
 
-test('an account without clicks is told how to get some', async () => {
+test('an account without clicks shows the empty state', async () => {
   await renderOverview(buildOverview({ clickCount: 0, previousRangeClicks: 0 }));
 
   expect(await screen.findByText(/Share a link or print its QR code/)).toBeOnTheScreen();

@@ -13,7 +13,7 @@ test.each([
   [88, [100, 50, 0]],
   [101, [200, 100, 0]],
   [1_000_000, [1_000_000, 500_000, 0]],
-])('a peak of %d gets round whole ticks', (peak, expected) => {
+])('a peak of %d has round integer ticks', (peak, expected) => {
   expect(getTicks(peak)).toEqual(expected);
 });
 
@@ -24,7 +24,7 @@ test.each([
   [7, 9, [0, 2, 4, 6]],
   [5, 4, [0, 2, 4]],
   [2, 4, [0, 1]],
-])('%d points with room for %d labels are labeled evenly', (pointCount, labelCount, expected) => {
+])('%d points with a limit of %d labels are labeled evenly', (pointCount, labelCount, expected) => {
   expect(getLabelIndexes(pointCount, labelCount)).toEqual(expected);
 });
 

@@ -43,16 +43,26 @@ test('the public switch publishes the link', async () => {
   expect(getChanges(api)).toEqual([{ isPublic: true }]);
 });
 
-test('the public switch turns back off with the reason if saving fails', async () => {
-  const { user } = await renderLinkMenu({
-    link: { isPublic: false },
-    api: { 'PATCH /links/:id': refuse(503, 'service_unavailable') },
+describe('after a failed change of the public switch', () => {
+  async function pressFailingSwitch() {
+    const { user } = await renderLinkMenu({
+      link: { isPublic: false },
+      api: { 'PATCH /links/:id': refuse(503, 'service_unavailable') },
+    });
+    await user.press(screen.getByRole('switch', { name: 'Public post' }));
+  }
+
+  test('the error is shown', async () => {
+    await pressFailingSwitch();
+
+    expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
   });
 
-  await user.press(screen.getByRole('switch', { name: 'Public post' }));
+  test('the switch reverts', async () => {
+    await pressFailingSwitch();
 
-  expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Public post' })).not.toBeChecked();
+    expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
+  });
 });
 
 test('Pause link pauses the link', async () => {
@@ -95,11 +105,11 @@ test('changes are disabled while offline', async () => {
 
   act(() => services.network.setOnline(false));
 
-  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  await screen.findByText('Needs connection');
   expect(await findButton('Delete link')).toBeDisabled();
 });
 
-test('Delete link first states the consequence', async () => {
+test('Delete link asks for confirmation', async () => {
   const { user, api } = await renderLinkMenu();
 
   await user.press(await findButton('Delete link'));
@@ -108,23 +118,30 @@ test('Delete link first states the consequence', async () => {
   expect(api.getRequests('DELETE /links/:id')).toEqual([]);
 });
 
-test('confirming the deletion deletes the link and leaves the screen', async () => {
-  const { user, api } = await renderLinkMenu({ api: { 'DELETE /links/:id': {} } });
-  await user.press(await findButton('Delete link'));
+describe('a confirmed deletion', () => {
+  async function confirmDeletion(reply) {
+    const app = await renderLinkMenu({ api: { 'DELETE /links/:id': reply } });
+    await app.user.press(await findButton('Delete link'));
+    await app.user.press(await findButton('Delete'));
+    return app;
+  }
 
-  await user.press(await findButton('Delete'));
+  test('deletes the link', async () => {
+    const { api } = await confirmDeletion(null);
 
-  await waitFor(() => expect(getCurrentRoute().name).not.toBe('LinkDetail'));
-  expect(api.getRequests('DELETE /links/:id')).toHaveLength(1);
-});
-
-test('a failed deletion shows its error in the sheet', async () => {
-  const { user } = await renderLinkMenu({
-    api: { 'DELETE /links/:id': refuse(503, 'service_unavailable') },
+    await screen.findByText('Link deleted');
+    expect(api.getRequests('DELETE /links/1')).toHaveLength(1);
   });
-  await user.press(await findButton('Delete link'));
 
-  await user.press(await findButton('Delete'));
+  test('closes Link detail', async () => {
+    await confirmDeletion(null);
 
-  expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
+    await waitFor(() => expect(getCurrentRoute().name).not.toBe('LinkDetail'));
+  });
+
+  test('shows its failure in the sheet', async () => {
+    await confirmDeletion(refuse(503, 'service_unavailable'));
+
+    expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
+  });
 });

@@ -39,10 +39,10 @@ export const ChartLine = memo(function ChartLine({ points, scale }) {
         color={colors.primary}
         thickness={2}
         areaChart
-        startFillColor={colors.primary}
-        endFillColor={colors.primary}
-        startOpacity={0.2}
-        endOpacity={0}
+        startFillColor={colors.primaryContainer}
+        endFillColor={colors.primaryContainer}
+        startOpacity={1}
+        endOpacity={0.1}
       />
     </View>
   );

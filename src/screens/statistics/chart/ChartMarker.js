@@ -13,7 +13,7 @@ export function ChartDot({ x, y }) {
   return <View style={[styles.dot, { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />;
 }
 
-/** A guide line at `x`, and above it a bubble that stays within `plotWidth`. */
+/** A guide line at `x`, and above it a label that stays within `plotWidth`. */
 export function ChartTooltip({ x, plotWidth, title, caption }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -27,10 +27,10 @@ export function ChartTooltip({ x, plotWidth, title, caption }) {
   return (
     <>
       <View style={[styles.guide, { left: x - 0.5 }]} />
-      <View style={styles.bubbleRow}>
+      <View style={styles.tooltipRow}>
         <View
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={[styles.bubble, { left }, width === 0 && styles.unmeasured]}
+          style={[styles.tooltip, { left }, width === 0 && styles.unmeasured]}
         >
           <Text {...textProps} variant="caption" weight={600}>
             {title}
@@ -61,8 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: PLOT_INSET + PLOT_HEIGHT,
     backgroundColor: colors.textSecondary,
   },
-  bubbleRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, alignItems: 'flex-start' },
-  bubble: {
+  tooltipRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, alignItems: 'flex-start' },
+  tooltip: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radius.small,

@@ -8,7 +8,7 @@ export const PLOT_HEIGHT = 116;
 /** The margin around the plot, which keeps the line and its marker from being clipped. */
 export const PLOT_INSET = 8;
 
-/** Returns round whole numbers, from one that is at least `maxValue` down to zero. */
+/** Returns evenly spaced round integers in descending order, from at least `maxValue` to zero. */
 export function getTicks(maxValue) {
   const minStep = Math.max(maxValue / SECTION_COUNT, 1);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
@@ -22,8 +22,8 @@ export function getTicks(maxValue) {
 export function getLabelIndexes(pointCount, fittingLabelCount) {
   const preferredCount = Math.max(MIN_LABEL_COUNT, Math.min(fittingLabelCount, MAX_LABEL_COUNT));
   // With five or six points, two of four labels would be adjacent.
-  const isCrowded = preferredCount === MAX_LABEL_COUNT && [5, 6].includes(pointCount);
-  const labelCount = Math.min(isCrowded ? preferredCount - 1 : preferredCount, pointCount);
+  const hasAdjacentLabels = preferredCount === MAX_LABEL_COUNT && [5, 6].includes(pointCount);
+  const labelCount = Math.min(hasAdjacentLabels ? preferredCount - 1 : preferredCount, pointCount);
   return Array.from({ length: labelCount }, (_, index) =>
     Math.round((index * (pointCount - 1)) / (labelCount - 1)),
   );

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-// The tooltip outlasts the touch, because the finger may have covered it.
+// The selection persists after the touch ends, because the finger may have covered the tooltip.
 const DESELECT_DELAY_MS = 3000;
 const DRAG_THRESHOLD = 8;
+// Longer than the default, so that a long press also selects.
+const MAX_TAP_DURATION_MS = 5000;
 
 /** Returns the gesture that selects the point under the finger, and that point's index or null. */
 export function usePointSelection(scale) {
@@ -26,15 +28,28 @@ export function usePointSelection(scale) {
     setIsReleased(false);
   }
 
-  // A vertical drag scrolls the screen instead.
-  const gesture = Gesture.Pan()
+  function handleTap(event, isSuccess) {
+    if (isSuccess) {
+      selectTouchedPoint(event);
+      setIsReleased(true);
+    }
+  }
+
+  // A vertical drag scrolls the screen and selects nothing.
+  const pan = Gesture.Pan()
     .withTestId('chartPan')
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(selectTouchedPoint)
+    .onStart(selectTouchedPoint)
     .onUpdate(selectTouchedPoint)
-    .onFinalize(() => setIsReleased(true));
+    .onEnd(() => setIsReleased(true));
+  const tap = Gesture.Tap()
+    .withTestId('chartTap')
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onEnd(handleTap);
 
-  return { gesture, selectedIndex, setSelectedIndex };
+  return { gesture: Gesture.Race(pan, tap), selectedIndex, setSelectedIndex };
 }
