@@ -58,7 +58,7 @@ test('the margin of a card opens its post', async ({ app, page, member, createMe
   await expect(app.getByText(post.longUrl)).toBeVisible();
 });
 
-test('a report reaches the team by mail', async ({ app, member, createMember }) => {
+test('a report is mailed to the team', async ({ app, member, createMember }) => {
   const { post } = await createAuthor(createMember);
   await app.open({ member, route: 'Explore' });
   await selectPostOption(app, post, 'Report post');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
@@ -7,20 +7,28 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { formatHandle } from './formatHandle';
 
-/** An avatar and username that open the user's profile. */
-export function AuthorLink({ username }) {
+/** An avatar and username that open the user's profile. `caption` goes below the username. */
+export function AuthorLink({ username, caption }) {
   const navigation = useNavigation();
+  const handle = formatHandle(username);
   return (
     <Touchable
       role="link"
-      aria-label={formatHandle(username)}
+      aria-label={[handle, caption].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Profile', { username })}
       style={styles.author}
     >
       <Avatar username={username} />
-      <Text variant="heading" isLtr numberOfLines={1} style={styles.handle}>
-        {formatHandle(username)}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="heading" isLtr numberOfLines={1}>
+          {handle}
+        </Text>
+        {Boolean(caption) && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -33,5 +41,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  handle: { flexShrink: 1 },
+  labels: { flexShrink: 1 },
 });

@@ -7,11 +7,11 @@ import { formatHandle } from './formatHandle';
 
 export function BlockSheet({ username, isOpen, onClose, onBlocked }) {
   const { t } = useTranslation();
-  const blockUser = useBlockUser();
+  const blockMutation = useBlockUser();
   const handle = formatHandle(username);
 
   function closeSheet() {
-    blockUser.reset();
+    blockMutation.reset();
     onClose();
   }
 
@@ -27,9 +27,9 @@ export function BlockSheet({ username, isOpen, onClose, onBlocked }) {
       title={t('posts.block.title', { handle })}
       message={t('posts.block.message')}
       confirmLabel={t('posts.block.confirm')}
-      isLoading={blockUser.isPending}
-      error={blockUser.error}
-      onConfirm={() => blockUser.mutate(username, { onSuccess: handleBlocked })}
+      isLoading={blockMutation.isPending}
+      error={blockMutation.error}
+      onConfirm={() => blockMutation.mutate(username, { onSuccess: handleBlocked })}
       onClose={closeSheet}
     />
   );

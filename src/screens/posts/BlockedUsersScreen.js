@@ -19,7 +19,7 @@ function renderBlock({ item: { username } }) {
     <Card style={styles.row}>
       <AuthorLink username={username} />
       {/* The key keeps a recycled row from inheriting another user's pending request. */}
-      <UnblockButton key={username} username={username} />
+      <UnblockButton key={username} username={username} variant="text" />
     </Card>
   );
 }
@@ -62,8 +62,10 @@ export function BlockedUsersScreen() {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: spacing.md,
+    rowGap: 0,
+    paddingVertical: spacing.sm,
   },
 });

@@ -36,36 +36,41 @@ export function OptionsMenu({ username, post, isBlocked = false, isOpen, onClose
   }
 
   const actions = [
-    post && { icon: Share, label: t('posts.menu.share'), run: () => shareUrl(post.shortUrl) },
+    post && { icon: Share, label: t('posts.menu.share'), onSelect: () => shareUrl(post.shortUrl) },
     isOwn && {
       icon: Pencil,
       label: t('posts.menu.manage'),
-      run: () => navigation.navigate('LinkDetail', { linkId: post.id }),
+      onSelect: () => navigation.navigate('LinkDetail', { linkId: post.id }),
     },
     !isOwn && {
       icon: Flag,
       label: post ? t('posts.report.post') : t('posts.report.user'),
-      run: openReport,
+      onSelect: openReport,
     },
     isBlockOffered && {
       icon: Ban,
       label: t('posts.block.action', { handle }),
       isDestructive: true,
-      run: () => setIsConfirmingBlock(true),
+      onSelect: () => setIsConfirmingBlock(true),
     },
   ];
 
-  function selectAction(run) {
+  function selectAction(onSelect) {
     onClose();
-    run();
+    onSelect();
   }
 
   return (
     <>
       <Sheet isOpen={isOpen} onClose={onClose} title={t('posts.menu.title')}>
         <ListGroup>
-          {actions.filter(Boolean).map(({ run, ...row }) => (
-            <ListRow key={row.label} {...row} trailing={null} onPress={() => selectAction(run)} />
+          {actions.filter(Boolean).map(({ onSelect, ...row }) => (
+            <ListRow
+              key={row.label}
+              {...row}
+              trailing={null}
+              onPress={() => selectAction(onSelect)}
+            />
           ))}
         </ListGroup>
       </Sheet>

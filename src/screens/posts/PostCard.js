@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { sizes, spacing } from '../../components/theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
 import { getLinkTitle } from '../../utils/displayUrl';
@@ -32,7 +32,8 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
     }
   }
 
-  // An accessible card would hide its buttons from screen readers, so the age stands in for it.
+  // An accessible card would hide its buttons from screen readers, so they open the details with
+  // the age button instead.
   return (
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={openDetails}>
       <Card isPadded={false} style={styles.card}>
@@ -43,7 +44,12 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
             onPress={openDetails}
             style={styles.age}
           >
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {age}
             </Text>
           </Touchable>

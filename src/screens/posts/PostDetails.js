@@ -1,25 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LabeledValue } from '../../components/LabeledValue';
 import { LinkActions } from '../../components/LinkActions';
-import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { removeScheme } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
-
-function LabeledValue({ label, children }) {
-  return (
-    <View style={styles.labeledValue}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      {children}
-    </View>
-  );
-}
 
 export function PostDetails({ post }) {
   const { t } = useTranslation();
@@ -27,34 +16,23 @@ export function PostDetails({ post }) {
   return (
     <>
       <Card style={styles.postCard}>
-        <View style={styles.byline}>
-          <AuthorLink username={post.username} />
-          <Text variant="caption" color="textSecondary" style={styles.age}>
-            {formatAge(post.publishedAt)}
-          </Text>
-        </View>
-        <PostPreview post={post} showsFullTitle />
+        <AuthorLink username={post.username} caption={formatAge(post.publishedAt)} />
+        <PostPreview post={post} isTitleComplete />
       </Card>
       <LinkActions link={post} />
       <Card>
-        <LabeledValue label={t('posts.post.shortLink')}>
-          <Text variant="heading" isLtr selectable>
-            {removeScheme(post.shortUrl)}
-          </Text>
-        </LabeledValue>
-        <LabeledValue label={t('posts.post.destination')}>
-          <Text isLtr selectable>
-            {post.longUrl}
-          </Text>
-        </LabeledValue>
+        <LabeledValue
+          label={t('posts.post.shortLink')}
+          value={removeScheme(post.shortUrl)}
+          variant="heading"
+          isLtr
+        />
+        <LabeledValue label={t('posts.post.destination')} value={post.longUrl} isLtr />
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  postCard: { gap: 6, padding: spacing.md, paddingTop: 6 },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  age: { flexShrink: 0 },
-  labeledValue: { gap: 2 },
+  postCard: { gap: spacing.sm, padding: spacing.md },
 });

@@ -10,7 +10,7 @@ import { OptionsMenu } from './OptionsMenu';
 import { PostCard } from './PostCard';
 import { PostCardSkeleton } from './PostCardSkeleton';
 
-/** A `PagedList` of `posts`. The cards share one menu, which outlives a card that it removes. */
+/** A `PagedList` of `posts`. The cards share one menu, because a block unmounts its card. */
 export function PostList({ posts, ...listProps }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

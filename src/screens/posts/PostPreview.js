@@ -12,7 +12,7 @@ import { useUrlActions } from '../../components/useUrlActions';
 import { getDisplayHost, getLinkTitle } from '../../utils/displayUrl';
 
 /** Opens the post's content through its short link, so that the click is counted. */
-export function PostPreview({ post, showsFullTitle = false }) {
+export function PostPreview({ post, isTitleComplete = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useUrlActions();
@@ -26,10 +26,10 @@ export function PostPreview({ post, showsFullTitle = false }) {
     >
       <Thumbnail link={post} />
       <View style={styles.labels}>
-        <Text variant="heading" numberOfLines={showsFullTitle ? undefined : 2}>
+        <Text variant="heading" numberOfLines={isTitleComplete ? undefined : 2}>
           {title}
         </Text>
-        {/* The end of a host names the site, so a long one cannot pose as another. */}
+        {/* Truncates the start, so that a long subdomain cannot hide the registered domain. */}
         <Text variant="caption" color="textSecondary" isLtr numberOfLines={1} ellipsizeMode="head">
           {getDisplayHost(post.longUrl)}
         </Text>

@@ -12,7 +12,15 @@ export function ProfileHeader({ username, isBlocked }) {
   return (
     <View style={styles.header}>
       <Avatar username={username} size={80} />
-      <Text role="heading" variant="subtitle" align="center" isLtr style={styles.handle}>
+      <Text
+        role="heading"
+        variant="subtitle"
+        align="center"
+        isLtr
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.handle}
+      >
         {formatHandle(username)}
       </Text>
       {isBlocked ? (

@@ -1,12 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/FieldError';
 import { FormField } from '../../components/FormField';
 import { ListGroup } from '../../components/ListGroup';
 import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme/tokens';
 import { formatHandle } from './formatHandle';
 
 const REASONS = ['phishing', 'spam', 'offensive', 'other'];
@@ -18,7 +19,7 @@ export function ReportFields({ control, username }) {
   const { field, fieldState } = useController({ control, name: 'reason' });
   return (
     <>
-      <View>
+      <View style={styles.heading}>
         <Text role="heading" variant="subtitle">
           {t('posts.report.question')}
         </Text>
@@ -47,3 +48,7 @@ export function ReportFields({ control, username }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+});

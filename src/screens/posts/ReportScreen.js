@@ -27,13 +27,13 @@ export function ReportScreen({ route }) {
   });
   const { dirtyFields, errors } = form.formState;
   const showError = useFormErrorHandler(form);
-  const sendReport = useSendReport({ username, postId });
+  const reportMutation = useSendReport({ username, postId });
   const submitReport = form.handleSubmit((report) =>
-    sendReport.mutate(report, { onError: showError }),
+    reportMutation.mutate(report, { onError: showError }),
   );
   const title = postId ? t('posts.report.post') : t('posts.report.user');
 
-  if (sendReport.isSuccess) {
+  if (reportMutation.isSuccess) {
     return <ReportConfirmation title={title} username={username} />;
   }
 
@@ -42,7 +42,7 @@ export function ReportScreen({ route }) {
       <FieldError message={errors.root?.message} />
       <Button
         label={t('posts.report.submit')}
-        isLoading={sendReport.isPending}
+        isLoading={reportMutation.isPending}
         onPress={submitReport}
       />
     </>

@@ -9,13 +9,13 @@ import { formatHandle } from './formatHandle';
 export function UnblockButton({ username, ...props }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const unblockUser = useUnblockUser();
+  const unblockMutation = useUnblockUser();
   const handle = formatHandle(username);
 
   // The callbacks of `mutate` would not run, because a success unmounts this button.
-  async function requestUnblock() {
+  async function unblockUser() {
     try {
-      await unblockUser.mutateAsync(username);
+      await unblockMutation.mutateAsync(username);
       showToast(t('posts.unblock.success', { handle }));
     } catch (error) {
       showErrorToast(getErrorMessage(error));
@@ -28,8 +28,8 @@ export function UnblockButton({ username, ...props }) {
       isCompact
       label={t('posts.unblock.action')}
       aria-label={t('posts.unblock.label', { handle })}
-      isLoading={unblockUser.isPending}
-      onPress={requestUnblock}
+      isLoading={unblockMutation.isPending}
+      onPress={unblockUser}
       {...props}
     />
   );

@@ -23,7 +23,7 @@ test.each([
   ['GuestExplore', undefined],
   ['Profile', { username: post.username }],
   ['Post', { postId: post.id }],
-])('%s leads a guest from a post to sign-in', async (name, params) => {
+])('Sign in on %s opens the sign-in screen', async (name, params) => {
   const { user } = await renderAsGuest([name, params]);
   await screen.findByText('Quilotoa loop');
 
@@ -32,7 +32,7 @@ test.each([
   expect(getCurrentRoute().name).toBe('SignIn');
 });
 
-test('sends the report of a guest to the web form', async () => {
+test('Report post opens the web form for a guest', async () => {
   const { services, user } = await renderAsGuest('GuestExplore');
   await user.press(await screen.findByRole('button', { name: 'Options for Quilotoa loop' }));
 
@@ -43,7 +43,7 @@ test('sends the report of a guest to the web form', async () => {
   ]);
 });
 
-test('offers a guest no block', async () => {
+test('the menu of a guest has no Block action', async () => {
   const { user } = await renderAsGuest('GuestExplore');
 
   await user.press(await screen.findByRole('button', { name: 'Options for Quilotoa loop' }));

@@ -28,7 +28,7 @@ test('lists only the posts of the username that was pressed in Explore', async (
   expect(screen.queryByText('Sourdough starter')).toBeNull();
 });
 
-test('has a state for an unknown username', async () => {
+test('reports an unknown username as not found', async () => {
   await renderProfile(refuse(404, 'user_not_found'));
 
   expect(await screen.findByText('User not found')).toBeOnTheScreen();

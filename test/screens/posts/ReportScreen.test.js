@@ -33,7 +33,7 @@ test.each([
   ]);
 });
 
-test('asks for a reason', async () => {
+test('requires a reason', async () => {
   const { user } = await renderReport();
 
   await user.press(screen.getByRole('button', { name: 'Send report' }));
