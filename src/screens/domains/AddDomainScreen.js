@@ -59,8 +59,14 @@ export function AddDomainScreen({ navigation }) {
     }
   }, [isSuccess, navigation]);
 
+  const footer = (
+    <>
+      <FieldError message={errors.root?.message} />
+      <Button label={t('domains.add.title')} isLoading={isPending} onPress={submitDomain} />
+    </>
+  );
   return (
-    <Screen variant="modal" title={t('domains.add.title')}>
+    <Screen variant="modal" title={t('domains.add.title')} footer={footer}>
       <LinkExample control={form.control} />
       <FormField
         control={form.control}
@@ -77,8 +83,6 @@ export function AddDomainScreen({ navigation }) {
         returnKeyType="done"
         onSubmitEditing={isPending ? undefined : submitDomain}
       />
-      <FieldError message={errors.root?.message} />
-      <Button label={t('domains.add.title')} isLoading={isPending} onPress={submitDomain} />
       <DiscardGuard isEnabled={isDirty && !isSuccess} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
+import { isSetupIncomplete } from './isSetupIncomplete';
 import { RecordField } from './RecordField';
 
 function Instruction({ children }) {
@@ -36,21 +37,20 @@ export function DnsRecords({ domain }) {
   const isApex = domain.hostname.split('.').length === 2;
   return (
     <>
-      {isVerified ? (
-        <>
-          <Instruction>{t('domains.steps.routingOnly')}</Instruction>
-          <RecordField label={t('domains.record.name')} value={domain.hostname} />
-        </>
-      ) : (
+      {!isVerified && (
         <>
           <Instruction>{t('domains.steps.ownership')}</Instruction>
           <RecordField label={t('domains.record.name')} value={domain.verifyRecordName} />
           <RecordField label={t('domains.record.value')} value={domain.verifyToken} />
-          <Instruction>{t('domains.steps.routing')}</Instruction>
         </>
       )}
+      <Instruction>
+        {isVerified ? t('domains.steps.routingOnly') : t('domains.steps.routing')}
+      </Instruction>
+      <RecordField label={t('domains.record.name')} value={domain.hostname} />
       <RecordField label={t('domains.record.target')} value={domain.routingTarget} />
       {isApex && !domain.isRouted && <Instruction>{t('domains.steps.apex')}</Instruction>}
+      {isSetupIncomplete(domain) && <Instruction>{t('domains.steps.relativeName')}</Instruction>}
       <RoutingStatus isRouted={domain.isRouted} />
     </>
   );

@@ -14,11 +14,8 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useDomains } from '../../services/queries/domains';
 import { BusinessCard } from './BusinessCard';
 import { DomainCard } from './DomainCard';
+import { isSetupIncomplete } from './isSetupIncomplete';
 import { RemoveDomainSheet } from './RemoveDomainSheet';
-
-function needsAttention(domain) {
-  return domain.status !== 'verified' || !domain.isRouted;
-}
 
 function DomainsSkeleton() {
   return (
@@ -35,10 +32,10 @@ function DomainsSkeleton() {
 export function DomainsScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: domains, error, refetch } = useDomains();
-  // One sheet serves all cards, because it outlives the card that it removes.
+  // The cards share one sheet, because a removal unmounts its card.
   const [removal, setRemoval] = useState(null);
   // Only the newest is expanded, which keeps a domain that was just added in view.
-  const expandedDomain = domains?.filter(needsAttention).at(-1);
+  const expandedDomain = domains?.filter(isSetupIncomplete).at(-1);
   const addAction = {
     label: t('domains.add.title'),
     onPress: () => navigation.navigate('AddDomain'),

@@ -6,10 +6,10 @@ import { useRemoveDomain } from '../../services/queries/domains';
 
 export function RemoveDomainSheet({ domain, isOpen, onClose }) {
   const { t } = useTranslation();
-  const removeDomain = useRemoveDomain();
+  const removeMutation = useRemoveDomain();
 
   function closeSheet() {
-    removeDomain.reset();
+    removeMutation.reset();
     onClose();
   }
 
@@ -24,9 +24,9 @@ export function RemoveDomainSheet({ domain, isOpen, onClose }) {
       title={t('domains.remove.title', { hostname: domain.displayHostname })}
       message={t('domains.remove.message')}
       confirmLabel={t('domains.remove.confirm')}
-      isLoading={removeDomain.isPending}
-      error={removeDomain.error}
-      onConfirm={() => removeDomain.mutate(domain.id, { onSuccess: handleRemoved })}
+      isLoading={removeMutation.isPending}
+      error={removeMutation.error}
+      onConfirm={() => removeMutation.mutate(domain.id, { onSuccess: handleRemoved })}
       onClose={closeSheet}
     />
   );

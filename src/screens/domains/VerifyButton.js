@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -8,6 +10,7 @@ import { showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useVerifyDomain } from '../../services/queries/domains';
+import { isSetupIncomplete } from './isSetupIncomplete';
 
 function getLabelKey({ status, checkFailure }) {
   if (status === 'verified') {
@@ -16,48 +19,61 @@ function getLabelKey({ status, checkFailure }) {
   return status === 'failed' || checkFailure ? 'common.retry' : 'domains.verify';
 }
 
-/** Checks the DNS records of `domain`, under the cause of the last failed check. */
+/** Checks the DNS records of `domain`, and shows the cause of the last failed check. */
 export function VerifyButton({ domain }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const getErrorMessage = useErrorMessage();
-  const verifyDomain = useVerifyDomain();
+  const verifyMutation = useVerifyDomain();
   const isVerified = domain.status === 'verified';
-  const isMainAction = !(isVerified && domain.isRouted) && !domain.suggestedHostname;
+  const isMainAction = isSetupIncomplete(domain) && !domain.suggestedHostname;
+  const shortenAction = {
+    label: t('domains.useDomain'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Shorten', params: { domainId: domain.id } }),
+  };
 
-  function announceResult({ checkFailure, isRouted, displayHostname }) {
-    if (checkFailure || (isVerified && !isRouted)) {
-      haptics.notifyWarning();
-      AccessibilityInfo.announceForAccessibility(
-        checkFailure ? t(`domains.failure.${checkFailure}`) : t('domains.routing.missing'),
-      );
+  function reportSuccess(message, isRouted) {
+    haptics.notifySuccess();
+    showToast(message, { action: isRouted ? shortenAction : undefined });
+  }
+
+  // A repeated failure changes nothing in the card, so the toast is the only visible response.
+  function reportFailure(message) {
+    haptics.notifyWarning();
+    showToast(message, { icon: CircleDashed });
+  }
+
+  function reportResult({ checkFailure, isRouted, displayHostname }) {
+    if (checkFailure) {
+      reportFailure(t('domains.unverifiedToast'));
+      AccessibilityInfo.announceForAccessibility(t(`domains.failure.${checkFailure}`));
+    } else if (!isVerified) {
+      reportSuccess(t('domains.verifiedToast', { hostname: displayHostname }), isRouted);
+    } else if (isRouted) {
+      reportSuccess(t('domains.routing.connected'), isRouted);
     } else {
-      haptics.notifySuccess();
-      showToast(
-        isVerified
-          ? t('domains.routing.connected')
-          : t('domains.verifiedToast', { hostname: displayHostname }),
-      );
+      reportFailure(t('domains.routing.missing'));
     }
   }
 
   // The callbacks of `mutate` would not run, because a success collapses the card.
   function checkRecords() {
-    verifyDomain.mutateAsync(domain.id).then(announceResult, haptics.notifyWarning);
+    verifyMutation.mutateAsync(domain.id).then(reportResult, haptics.notifyWarning);
   }
 
   return (
     <>
-      {domain.checkFailure && !verifyDomain.error && (
+      {domain.checkFailure && !verifyMutation.error && (
         <Text variant="caption" color="warning">
           {t(`domains.failure.${domain.checkFailure}`)}
         </Text>
       )}
-      {verifyDomain.error && <FieldError message={getErrorMessage(verifyDomain.error)} />}
+      {verifyMutation.error && <FieldError message={getErrorMessage(verifyMutation.error)} />}
       <Button
         variant={isMainAction ? 'primary' : 'muted'}
         label={t(getLabelKey(domain))}
-        isLoading={verifyDomain.isPending}
+        isLoading={verifyMutation.isPending}
         onPress={checkRecords}
       />
     </>

@@ -11,13 +11,13 @@ import { useAddDomain, useRemoveDomain } from '../../services/queries/domains';
 export function WebsiteWarning({ domain }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const addDomain = useAddDomain();
-  const removeDomain = useRemoveDomain();
+  const addMutation = useAddDomain();
+  const removeMutation = useRemoveDomain();
   const { suggestedHostname } = domain;
 
-  function removeUnverifiedClaim() {
+  function removeUnverifiedDomain() {
     if (domain.status !== 'verified') {
-      removeDomain.mutate(domain.id);
+      removeMutation.mutate(domain.id);
     }
   }
 
@@ -30,11 +30,13 @@ export function WebsiteWarning({ domain }) {
       {suggestedHostname && (
         <Button
           label={t('domains.website.useSuggestion', { hostname: suggestedHostname })}
-          isLoading={addDomain.isPending}
-          onPress={() => addDomain.mutate(suggestedHostname, { onSuccess: removeUnverifiedClaim })}
+          isLoading={addMutation.isPending}
+          onPress={() =>
+            addMutation.mutate(suggestedHostname, { onSuccess: removeUnverifiedDomain })
+          }
         />
       )}
-      {addDomain.error && <FieldError message={getErrorMessage(addDomain.error)} />}
+      {addMutation.error && <FieldError message={getErrorMessage(addMutation.error)} />}
     </>
   );
 }

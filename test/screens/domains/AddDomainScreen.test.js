@@ -43,11 +43,19 @@ test.each(['', 'example', 'ftp://example.com'])('refuses "%s" without a request'
 test.each([
   [/not an IP address/, refuse(422, 'hostname_is_ip', { field: 'hostname' })],
   [/Needs connection/, OFFLINE],
-])('shows %s and keeps the text', async (expectedMessage, reply) => {
+])('shows the error %s', async (expectedMessage, reply) => {
   const { user } = await renderAddDomain('192.0.2.1', reply);
 
   await submitForm(user);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Domain')).toHaveDisplayValue('192.0.2.1');
+});
+
+test('keeps the hostname after a failure', async () => {
+  const { user } = await renderAddDomain('go.example.com', OFFLINE);
+
+  await submitForm(user);
+
+  await screen.findByRole('alert');
+  expect(screen.getByLabelText('Domain')).toHaveDisplayValue('go.example.com');
 });

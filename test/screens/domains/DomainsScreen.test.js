@@ -22,7 +22,7 @@ function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-test('leads from the empty state to Add domain', async () => {
+test('the empty state opens Add domain', async () => {
   const { user } = await renderApp({ route: 'Domains' });
 
   await user.press(await screen.findByRole('button', { name: 'Add domain' }));
@@ -41,12 +41,13 @@ test('offers Retry when the list fails to load', async () => {
 
 test.each([
   ['Name', '_shortlink-verify.go.example.com'],
+  ['Name', 'go.example.com'],
   ['Value', '9f3c1a7be2d84c60a51f77d2'],
   ['Points to', 'atajo.example'],
-])('copies the record field %s', async (label, expectedText) => {
+])('copies the record field %s with the value %s', async (label, expectedText) => {
   const { services, user } = await renderDomains([buildDomain()]);
 
-  await user.press(getButton(new RegExp(`^Copy ${label}`)));
+  await user.press(getButton(`Copy ${label}: ${expectedText}`));
 
   expect(services.clipboard.text).toBe(expectedText);
 });
@@ -59,11 +60,20 @@ test('shows the status Verified after a successful check', async () => {
   expect(await screen.findByRole('button', { name: 'go.example.com, Verified' })).toBeCollapsed();
 });
 
+test('the toast of a verified domain opens Shorten', async () => {
+  const { user } = await renderDomains([buildDomain()], { [VERIFY_ROUTE]: buildVerifiedDomain() });
+  await user.press(getButton('Verify'));
+
+  await user.press(await screen.findByRole('button', { name: 'Use it' }));
+
+  expect(getCurrentRoute().name).toBe('Shorten');
+});
+
 test.each([
   ['record_missing', /couldn’t find the TXT record/],
   ['record_mismatch', /has a different value/],
   ['dns_timeout', /didn’t answer in time/],
-])('explains the failure %s and offers Retry', async (checkFailure, expectedMessage) => {
+])('explains the failure %s', async (checkFailure, expectedMessage) => {
   const { user } = await renderDomains([buildDomain()], {
     [VERIFY_ROUTE]: buildDomain({ checkFailure }),
   });
@@ -71,10 +81,21 @@ test.each([
   await user.press(getButton('Verify'));
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(getButton('Retry')).toBeOnTheScreen();
 });
 
-test('says that another account verified the hostname', async () => {
+test.each([
+  ['Retry', buildDomain({ checkFailure: 'record_missing' }), 'Not verified yet'],
+  ['Check again', buildVerifiedDomain({ isRouted: false }), 'Doesn’t point to Atajo yet'],
+])('%s shows an unchanged result in a toast', async (buttonName, domain, expectedMessage) => {
+  const { user } = await renderDomains([domain], { [VERIFY_ROUTE]: domain });
+  const initialCount = screen.queryAllByText(expectedMessage).length;
+
+  await user.press(getButton(buttonName));
+
+  await waitFor(() => expect(screen.getAllByText(expectedMessage)).toHaveLength(initialCount + 1));
+});
+
+test('reports a hostname that another account has verified', async () => {
   const { user } = await renderDomains([buildDomain()], {
     [VERIFY_ROUTE]: refuse(409, 'domain_taken'),
   });
@@ -84,11 +105,14 @@ test('says that another account verified the hostname', async () => {
   expect(await screen.findByText(/Another account has verified/)).toBeOnTheScreen();
 });
 
-test('offers Retry for a failed domain', async () => {
-  await renderDomains([buildDomain({ status: 'failed' })]);
+test.each([{ status: 'failed' }, { checkFailure: 'record_missing' }])(
+  'offers Retry for a domain with %j',
+  async (fields) => {
+    await renderDomains([buildDomain(fields)]);
 
-  expect(getButton('Retry')).toBeOnTheScreen();
-});
+    expect(getButton('Retry')).toBeOnTheScreen();
+  },
+);
 
 test('offers only support for a suspended domain', async () => {
   await renderDomains([buildVerifiedDomain({ status: 'suspended' })]);
@@ -103,7 +127,7 @@ test('warns about a verified domain that is not routed', async () => {
   expect(screen.getByText(/won’t open until it points to Atajo/)).toBeOnTheScreen();
 });
 
-test('expands only the newest domain that needs attention', async () => {
+test('expands only the newest domain whose setup is incomplete', async () => {
   await renderDomains([buildDomain(), buildDomain({ id: 2, hostname: 'menu.example.com' })]);
 
   expect(getButton('go.example.com, Pending')).toBeCollapsed();
@@ -135,7 +159,7 @@ describe('removing a domain', () => {
     await user.press(getButton('Remove'));
   }
 
-  test('takes it off the list', async () => {
+  test('removes it from the list', async () => {
     await removeVerifiedDomain(null);
 
     expect(await screen.findByText('Use your own domain')).toBeOnTheScreen();
