@@ -24,16 +24,24 @@ export function BusinessScreen({ navigation }) {
   const isOnline = useIsOnline();
   const requestsQuery = useBusinessRequests();
   const [isAddingRequest, setIsAddingRequest] = useState(false);
-  const { form, isSubmitting, hasUnsentText, formError, submit } = useRequestForm({
+  const { form, prefillFrom, isSubmitting, hasUnsentText, formError, submit } = useRequestForm({
     onSent: () => {
       setIsAddingRequest(false);
       showToast(t('business.form.sent'));
     },
   });
 
-  const hasRequests = requestsQuery.data?.length > 0;
-  // A member with requests has come to see their status, so the form waits for a tap.
-  const isFormShown = isAddingRequest || hasUnsentText || (requestsQuery.isFetched && !hasRequests);
+  const latestRequest = requestsQuery.data?.[0];
+  // With earlier requests, their status comes first and the form opens on demand.
+  const isFormShown =
+    isAddingRequest || hasUnsentText || (requestsQuery.isFetched && !latestRequest);
+
+  function startNewRequest() {
+    if (latestRequest) {
+      prefillFrom(latestRequest);
+    }
+    setIsAddingRequest(true);
+  }
 
   const footer = isFormShown ? (
     <>
@@ -46,7 +54,7 @@ export function BusinessScreen({ navigation }) {
       />
     </>
   ) : (
-    <Button icon={Plus} label={t('business.newRequest')} onPress={() => setIsAddingRequest(true)} />
+    <Button icon={Plus} label={t('business.newRequest')} onPress={startNewRequest} />
   );
 
   return (
@@ -66,7 +74,9 @@ export function BusinessScreen({ navigation }) {
           }}
         />
       )}
-      {isFormShown && <RequestFields form={form} replyAddress={email} />}
+      {isFormShown && (
+        <RequestFields form={form} replyAddress={email} autoFocus={isAddingRequest} />
+      )}
       <RequestList query={requestsQuery} />
       <DiscardGuard isEnabled={hasUnsentText} />
     </Screen>

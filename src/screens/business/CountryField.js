@@ -3,19 +3,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FieldError } from '../../components/FieldError';
+import { FieldFrame } from '../../components/FieldFrame';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../components/theme/ThemeProvider';
-import { radius, sizes, spacing } from '../../components/theme/tokens';
-import { Touchable } from '../../components/Touchable';
 import { getCountryName } from '../../utils/countries';
 
+/** The `country` field of `control`. The Country screen returns its value as a route parameter. */
 export function CountryField({ control }) {
   const { t, i18n } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const chosenCountry = useRoute().params?.country;
   const { field, fieldState } = useController({ control, name: 'country' });
@@ -30,44 +27,25 @@ export function CountryField({ control }) {
   const label = t('business.form.country');
   const text = country ? getCountryName(country, i18n.language) : t('business.form.chooseCountry');
   return (
-    <View style={styles.container}>
-      <Text variant="caption" weight={500} color="textSecondary">
-        {label}
-      </Text>
-      <Touchable
-        aria-label={`${label}, ${text}`}
-        style={[styles.field, fieldState.invalid && styles.invalid]}
-        onPress={() => navigation.navigate('Country', { selectedCountry: country })}
+    <FieldFrame
+      label={label}
+      error={fieldState.error?.message}
+      aria-label={`${label}, ${text}`}
+      onPress={() => navigation.navigate('Country', { selectedCountry: country })}
+    >
+      <Text
+        variant="heading"
+        weight={400}
+        color={country ? 'text' : 'textSecondary'}
+        style={styles.text}
       >
-        <Text
-          variant="heading"
-          weight={400}
-          color={country ? 'text' : 'textSecondary'}
-          style={styles.text}
-        >
-          {text}
-        </Text>
-        <Icon icon={ChevronDown} color="textSecondary" />
-      </Touchable>
-      <FieldError message={fieldState.error?.message} />
-    </View>
+        {text}
+      </Text>
+      <Icon icon={ChevronDown} color="textSecondary" />
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  container: { gap: spacing.sm },
-  field: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: colors.surfaceMuted,
-    backgroundColor: colors.surfaceMuted,
-  },
-  invalid: { borderColor: colors.danger },
+const styles = StyleSheet.create({
   text: { flex: 1 },
-}));
+});

@@ -2,19 +2,25 @@ import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { createThemedStyles } from '../../components/theme/ThemeProvider';
 import { spacing } from '../../components/theme/tokens';
 import { listCountries } from '../../utils/countries';
 
-/** Returns the choice to the Business screen as its `country` parameter. */
+function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+/** Returns the selection to the Business screen as its `country` parameter. */
 export function CountryScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [search, setSearch] = useState('');
 
@@ -37,6 +43,7 @@ export function CountryScreen({ navigation, route }) {
           icon={Search}
           value={search}
           onChangeText={setSearch}
+          autoFocus
           autoCorrect={false}
           returnKeyType="search"
         />
@@ -45,6 +52,7 @@ export function CountryScreen({ navigation, route }) {
         data={listCountries(i18n.language, search)}
         renderItem={renderCountry}
         keyExtractor={({ code }) => code}
+        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
             icon={Search}
@@ -62,6 +70,7 @@ export function CountryScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});
+  divider: { height: 1, backgroundColor: colors.border },
+}));

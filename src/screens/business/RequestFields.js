@@ -55,7 +55,7 @@ function InvoiceFields({ form: { control, setFocus } }) {
   );
 }
 
-export function RequestFields({ form, replyAddress }) {
+export function RequestFields({ form, replyAddress, autoFocus }) {
   const { t } = useTranslation();
   const country = useWatch({ control: form.control, name: 'country' });
   return (
@@ -69,6 +69,7 @@ export function RequestFields({ form, replyAddress }) {
           placeholder={t('business.form.messagePlaceholder')}
           hint={replyAddress && t('business.form.replyHint', { email: replyAddress })}
           multiline
+          autoFocus={autoFocus}
         />
       </Card>
       {country === INVOICE_COUNTRY && <InvoiceFields form={form} />}

@@ -11,7 +11,7 @@ const EMPTY_TEXT_FIELDS = { message: '', taxId: '', legalName: '', address: '' }
 
 export function useRequestForm({ onSent }) {
   const { localization } = useServices();
-  const createRequest = useCreateBusinessRequest();
+  const createMutation = useCreateBusinessRequest();
   const form = useForm({
     resolver: yupResolver(businessRequestSchema),
     defaultValues: {
@@ -24,18 +24,29 @@ export function useRequestForm({ onSent }) {
 
   async function sendRequest(values) {
     try {
-      await createRequest.mutateAsync(values);
+      await createMutation.mutateAsync(values);
     } catch (error) {
       showError(error);
       return;
     }
-    // A further request most likely has the same country and invoice details.
-    form.reset({ ...form.getValues(), message: '' });
+    form.reset();
     onSent();
+  }
+
+  /** Copies the country and invoice details of `request`, which rarely change between requests. */
+  function prefillFrom({ country, taxId, legalName, address }) {
+    form.reset({
+      country,
+      message: '',
+      taxId: taxId ?? '',
+      legalName: legalName ?? '',
+      address: address ?? '',
+    });
   }
 
   return {
     form,
+    prefillFrom,
     isSubmitting,
     hasUnsentText: Object.keys(EMPTY_TEXT_FIELDS).some((name) => dirtyFields[name]),
     formError: errors.root?.message,

@@ -13,6 +13,8 @@ function buildRequest(fields) {
     id: 1,
     country: 'EC',
     taxId: null,
+    legalName: null,
+    address: null,
     message: MESSAGE,
     status: 'new',
     invoiceNumber: null,
@@ -66,7 +68,7 @@ describe('form', () => {
     expect(api.getRequests(CREATE_ROUTE)[0].body).toEqual({ country: 'US', message: MESSAGE });
   });
 
-  test('gives way to the sent request', async () => {
+  test('is replaced by the sent request', async () => {
     const { user } = await renderBusiness();
 
     await sendRequest(user, { Message: MESSAGE });
@@ -93,7 +95,7 @@ describe('form', () => {
     ['en-EC', 'Enter the 10 digits of a cédula or the 13 of a RUC.'],
     ['en-EC', 'Enter the name for the invoice.'],
     ['en-EC', 'Enter the address for the invoice.'],
-  ])('empty on a device in %s says "%s"', async (locale, expectedError) => {
+  ])('submitted empty with the locale %s shows "%s"', async (locale, expectedError) => {
     const { user } = await renderBusiness({ locale });
 
     await sendRequest(user, {});
@@ -150,18 +152,29 @@ describe('country picker', () => {
     await fillFields(user, { 'Search countries': text });
   }
 
-  test('adds the invoice fields for Ecuador and keeps the message', async () => {
-    const { user } = await renderBusiness();
-    await fillFields(user, { Message: MESSAGE });
+  async function selectEcuador(user) {
     await searchCountries(user, 'ecua');
-
     await user.press(await screen.findByRole('radio', { name: /Ecuador/ }));
+  }
+
+  test('adds the invoice fields for Ecuador', async () => {
+    const { user } = await renderBusiness();
+
+    await selectEcuador(user);
 
     expect(await screen.findByLabelText('Tax ID (cédula or RUC)')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
   });
 
-  test('says when nothing matches', async () => {
+  test('keeps the message', async () => {
+    const { user } = await renderBusiness();
+    await fillFields(user, { Message: MESSAGE });
+
+    await selectEcuador(user);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+  });
+
+  test('shows an empty state for a search without results', async () => {
     const { user } = await renderBusiness();
 
     await searchCountries(user, 'Atlantis');
@@ -192,6 +205,20 @@ describe('requests', () => {
     await user.press(await screen.findByRole('button', { name: 'New request' }));
 
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  test('prefill the invoice details of a new request', async () => {
+    const invoiceDetails = { taxId: '1710034065', legalName: 'Café Andino', address: 'Quito' };
+    const { user, api } = await renderBusiness({ requests: [buildRequest(invoiceDetails)] });
+    await screen.findByText('Received');
+    await user.press(screen.getByRole('button', { name: 'New request' }));
+
+    await sendRequest(user, { Message: 'One more invoice, please.' });
+
+    expect(api.getRequests(CREATE_ROUTE)[0].body).toMatchObject({
+      country: 'EC',
+      ...invoiceDetails,
+    });
   });
 
   test('show a skeleton while they load', async () => {
