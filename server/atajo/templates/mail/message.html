@@ -14,9 +14,12 @@
       </div>
       <div style="margin-top: 12px; padding: 8px 24px; border: 1px solid #dce2d9; border-radius: 20px; background: #ffffff">
         {% if code %}
-        <p dir="ltr" style="padding: 16px; border-radius: 14px; background: #dff1e3; color: #0b5d43; font-size: 32px; font-weight: 700; letter-spacing: 6px; text-align: center">{{ code }}</p>
+        <p dir="ltr" style="margin: 16px 0; padding: 16px; border-radius: 14px; background: #dff1e3; color: #0b5d43; font-size: 32px; font-weight: 700; letter-spacing: 6px; text-align: center">{{ code }}</p>
         {% endif %}
-        {% for paragraph in body.split("\n\n") %}<p>{{ paragraph }}</p>{% endfor %}
+        {% for paragraph in body.split("\n\n") %}
+        {# A line that holds only a URL is left to right in every language. #}
+        <div style="margin: 16px 0">{% for line in paragraph.splitlines() %}<div dir="auto">{{ line }}</div>{% endfor %}</div>
+        {% endfor %}
       </div>
     </div>
   </body>

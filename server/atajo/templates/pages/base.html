@@ -12,6 +12,7 @@
     <main>
       <div class="hero">
         <div class="brand">{{ logo }}Atajo</div>
+        {% block icon %}{% endblock %}
         <h1>{% block title %}{% endblock %}</h1>
         <p>{% block introduction %}{% endblock %}</p>
       </div>

@@ -5,12 +5,15 @@
 {% block content %}
 <form class="card" method="post" action="/app/report">
   {{ render_input("url", translate("report.url"), inputmode="url", autocapitalize="none", value=url) }}
-  <label for="reason">{{ translate("report.reason") }}</label>
-  <select id="reason" name="reason">
+  <fieldset>
+    <legend>{{ translate("report.reason") }}</legend>
     {% for option in reasons %}
-    <option value="{{ option }}" {{ "selected" if option == reason else "" }}>{{ translate("report.reason." ~ option) }}</option>
+    <label>
+      <input type="radio" name="reason" value="{{ option }}" {{ "checked" if option == reason else "" }}>
+      {{ translate("report.reason." ~ option) }}
+    </label>
     {% endfor %}
-  </select>
+  </fieldset>
   <label for="comment">{{ translate("report.comment") }}</label>
   <textarea id="comment" name="comment" rows="4" maxlength="{{ max_comment_length }}">{{ comment }}</textarea>
   <button>{{ translate("report.submit") }}</button>

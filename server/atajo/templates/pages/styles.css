@@ -29,9 +29,12 @@
   box-sizing: border-box;
 }
 body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
   max-width: 36rem;
   margin: 0 auto;
-  padding: clamp(16px, 20vw - 80px, 96px) 16px 32px;
+  padding: 16px 16px 8px;
   background: var(--background);
   color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif;
@@ -40,11 +43,26 @@ body {
 a {
   color: var(--primary);
 }
+main {
+  display: flex;
+  flex-direction: column;
+  flex-grow: 1;
+}
 .hero {
+  display: flex;
+  flex-direction: column;
   padding: 24px;
   border-radius: 28px;
   background: var(--hero);
   color: #ffffff;
+}
+/* A notice has no card, so its panel fills a phone's screen. */
+.hero:only-child {
+  flex-grow: 1;
+}
+.hero:only-child p {
+  margin-bottom: auto;
+  padding-bottom: 32px;
 }
 .hero p {
   margin: 12px 0 0;
@@ -52,6 +70,8 @@ a {
 }
 .brand {
   display: flex;
+  margin-bottom: auto;
+  padding-bottom: 32px;
   gap: 12px;
   align-items: center;
   font-size: 1.375rem;
@@ -60,15 +80,30 @@ a {
 .brand svg {
   width: 44px;
 }
+.icon {
+  width: 72px;
+  margin-bottom: 20px;
+  padding: 18px;
+  border-radius: 20px;
+  background: #285344;
+  fill: none;
+  stroke: #c9f26b;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
 h1 {
-  margin: 48px 0 0;
+  margin: 0;
   font-size: clamp(1.6rem, 8vw, 2.25rem);
   line-height: 1.2;
-  hyphens: auto;
+  text-wrap: balance;
 }
 h2 {
   margin: 24px 0 4px;
   font-size: 1.125rem;
+}
+h2 + p {
+  margin-top: 0;
 }
 .card {
   margin-top: 12px;
@@ -77,13 +112,32 @@ h2 {
   border-radius: 20px;
   background: var(--surface);
 }
-label {
+label,
+legend {
   display: block;
-  margin: 16px 0 6px;
+  padding: 16px 0 6px;
   font-weight: 600;
 }
+fieldset {
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+fieldset label {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 10px 0;
+  font-weight: 400;
+}
+input[type='radio'] {
+  flex: none;
+  width: 20px;
+  min-height: 20px;
+  margin: 0;
+  accent-color: var(--primary);
+}
 input,
-select,
 textarea,
 button {
   width: 100%;
@@ -145,10 +199,18 @@ footer {
   flex-wrap: wrap;
   gap: 0 20px;
   justify-content: center;
-  margin-top: 16px;
+  margin-top: 8px;
   font-size: 0.875rem;
 }
 footer a {
   padding: 12px 0;
   color: var(--text-secondary);
+}
+@media (min-width: 40rem) {
+  body {
+    justify-content: center;
+  }
+  main {
+    flex-grow: 0;
+  }
 }
