@@ -46,5 +46,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryContainer,
   },
   message: { maxWidth: 320 },
-  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+  action: { minWidth: 160, marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 }));

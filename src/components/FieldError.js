@@ -1,22 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes, spacing } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `message` is a translation key, as in a validation schema, or text that is already translated. */
 export function FieldError({ message }) {
   const { t, i18n } = useTranslation();
   const text = message && i18n.exists(message) ? t(message) : message;
-
-  useEffect(() => {
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [text]);
+  useAnnouncement(text);
 
   if (!text) {
     return null;

@@ -5,12 +5,16 @@ import { spacing } from './theme/tokens';
 const MIN_MESSAGE_WIDTH = 130;
 
 /** A message and its `action`, which moves below it if that leaves the message too narrow. */
-export function MessageRow({ action, style, children }) {
+export function MessageRow({ icon, action, style, children }) {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_MESSAGE_WIDTH * fontScale;
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>{children}</View>
-      {action}
+      <View style={[styles.message, { flexBasis }]}>
+        {icon}
+        <View style={styles.text}>{children}</View>
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -20,7 +24,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.md,
+    paddingVertical: spacing.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flex: 1 },
+  // The action's touch target extends into the row's padding.
+  action: { maxWidth: '100%', marginVertical: -spacing.sm },
 });

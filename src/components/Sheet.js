@@ -1,12 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
 import { createThemedStyles } from './theme/ThemeProvider';
 import { radius, spacing } from './theme/tokens';
+import { dismissToasts } from './toasts';
 
 function Backdrop(props) {
   const { t } = useTranslation();
@@ -18,6 +19,15 @@ function Backdrop(props) {
       accessibilityLabel={t('common.close')}
       accessibilityHint=""
     />
+  );
+}
+
+// VoiceOver ignores only the siblings of a modal view, and the screens are siblings of this one.
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, useStyles().container]}>
+      {children}
+    </View>
   );
 }
 
@@ -43,7 +53,9 @@ export function Sheet({ isOpen, onClose, title, children }) {
     }
     isPresentedRef.current = isOpen;
     if (isOpen) {
+      // Both would cover the sheet's buttons.
       Keyboard.dismiss();
+      dismissToasts();
       modalRef.current.present();
     } else {
       modalRef.current.dismiss();
@@ -79,6 +91,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top + spacing.lg}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -102,6 +115,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.background,
     borderTopLeftRadius: radius.panel,

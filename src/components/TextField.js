@@ -26,6 +26,7 @@ export function TextField({
   error,
   isLtr = false,
   isLeftAligned = false,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -72,6 +73,7 @@ export function TextField({
           // Unlike Text, TextInput does not swap 'left' and 'right'.
           { fontFamily, fontSize, textAlign: isRtl && !isLeftAligned ? 'right' : 'left' },
           hasLtrValue && { writingDirection: 'ltr' },
+          inputStyle,
         ]}
         {...inputProps}
       />

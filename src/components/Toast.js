@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -6,37 +6,31 @@ import { MessageRow } from './MessageRow';
 import { Text } from './Text';
 import { palettes } from './theme/palettes';
 import { ThemeProvider, useTheme } from './theme/ThemeProvider';
-import { radius, sizes, spacing } from './theme/tokens';
+import { radius, spacing } from './theme/tokens';
 
 /** The content of a toast, which is dark in both color schemes. */
 export function Toast({ message, icon, iconColor, action }) {
   const { isDark } = useTheme();
   const backgroundColor = isDark ? palettes.dark.surfaceRaised : palettes.light.text;
   return (
-    <View style={[styles.toast, { backgroundColor }]}>
-      <ThemeProvider palette="dark">
-        <Icon icon={icon} color={iconColor} />
-        <MessageRow
-          action={action && <Button variant="text" isCompact {...action} />}
-          style={styles.content}
-        >
-          <Text>{message}</Text>
-        </MessageRow>
-      </ThemeProvider>
-    </View>
+    <ThemeProvider palette="dark">
+      <MessageRow
+        icon={<Icon icon={icon} color={iconColor} />}
+        action={action && <Button variant="text" isCompact {...action} />}
+        style={[styles.toast, { backgroundColor }]}
+      >
+        <Text>{message}</Text>
+      </MessageRow>
+    </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    paddingVertical: spacing.lg,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
     boxShadow: '0 6px 20px rgba(16, 26, 21, 0.25)',
   },
-  content: { flex: 1 },
 });

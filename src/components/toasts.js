@@ -26,3 +26,7 @@ export function showToast(message, { icon = CircleCheck, action } = {}) {
 export function showErrorToast(message) {
   presentToast({ message, icon: CircleAlert, iconColor: 'danger' }, LONG_DURATION_MS);
 }
+
+export function dismissToasts() {
+  toast.dismiss();
+}

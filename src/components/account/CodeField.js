@@ -1,5 +1,5 @@
-import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { codeSchema } from '../../utils/accountSchemas';
 import { FormField } from '../FormField';
@@ -11,7 +11,8 @@ export function CodeField({ onComplete, ...props }) {
     <FormField
       name="code"
       label={t('account.code.label')}
-      icon={Hash}
+      placeholder="••••••"
+      inputStyle={styles.input}
       isLtr
       inputMode="numeric"
       autoComplete="one-time-code"
@@ -22,3 +23,7 @@ export function CodeField({ onComplete, ...props }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { fontSize: 24, letterSpacing: 8, textAlign: 'center' },
+});

@@ -16,17 +16,19 @@ export function Introduction({ icon, title, message, tone = 'success' }) {
         <Icon icon={icon} color={text} size={24} />
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" variant="subtitle" align="center">
           {title}
         </Text>
-        <Text color="textSecondary">{message}</Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, paddingVertical: spacing.xs },
-  iconTile: { alignSelf: 'flex-start', padding: spacing.md, borderRadius: radius.control },
+  container: { gap: spacing.md, paddingBottom: spacing.sm },
+  iconTile: { alignSelf: 'center', padding: spacing.md, borderRadius: radius.control },
   texts: { gap: spacing.xs },
 });

@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
+import { EmailAddress } from './EmailAddress';
 
 // A code lasts 15 minutes, of which the member needs some to find and type it.
 const SIGN_UP_CODE_MAX_AGE_MS = 10 * 60 * 1000;
@@ -46,9 +47,7 @@ export function UnconfirmedEmailCard() {
           <Text variant="caption" weight={500} color="warning">
             {t('account.confirmEmail.prompt')}
           </Text>
-          <Text weight={600} isLtr>
-            {email}
-          </Text>
+          <EmailAddress email={email} />
         </View>
       </View>
       {error && <FieldError message={getErrorMessage(error)} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmailAddress } from '../../components/account/EmailAddress';
 import { FormScreen } from '../../components/account/FormScreen';
 import { useAccountForm } from '../../components/account/useAccountForm';
 import { UsernameField } from '../../components/account/UsernameField';
@@ -33,9 +34,7 @@ export function UsernameScreen() {
         {email && (
           <View>
             <Text color="textSecondary">{t('account.username.newAccount')}</Text>
-            <Text variant="heading" isLtr>
-              {email}
-            </Text>
+            <EmailAddress email={email} />
           </View>
         )}
         <Button
