@@ -53,6 +53,14 @@ async function waitUntilStable(page) {
     .toBe(true);
 }
 
+/** Runs in the page. Returns how much taller than its scroll view the visible content is. */
+function measureScrollOverflow() {
+  const overflows = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
+    .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...overflows);
+}
+
 export const test = baseTest.extend({
   // Thumbnails have the address of the short link host, which does not exist.
   page: async ({ page, server }, provide) => {
@@ -84,11 +92,19 @@ export const test = baseTest.extend({
       }
     });
 
-    await provide(async (name, options) => {
+    await provide(async (name, { fullPage = false } = {}) => {
+      const viewport = page.viewportSize();
       await waitUntilStable(page);
+      // The app scrolls inside a view, which Playwright's `fullPage` does not expand.
+      const overflow = fullPage ? await page.evaluate(measureScrollOverflow) : 0;
+      if (overflow > 0) {
+        await page.setViewportSize({ ...viewport, height: viewport.height + overflow });
+        await waitUntilStable(page);
+      }
       const filePath = path.join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}.png`);
-      await page.screenshot({ path: filePath, animations: 'disabled', ...options });
+      await page.screenshot({ path: filePath, animations: 'disabled', fullPage });
       expect.soft(await findSeriousViolations(page), `axe findings in ${name}`).toEqual([]);
+      await page.setViewportSize(viewport);
     });
     expect(warnings, 'console warnings').toEqual([]);
   },
