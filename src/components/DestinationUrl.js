@@ -6,11 +6,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes, spacing } from './theme/tokens';
 
-/** The line under a short URL that shows where it leads. */
+/** The destination, shown under its short URL. */
 export function DestinationUrl({ longUrl, numberOfLines = 1 }) {
   return (
     <View style={styles.row}>
-      <Icon icon={CornerDownRight} color="textSecondary" size={sizes.smallIcon} isDirectional />
+      <View style={styles.icon}>
+        <Icon icon={CornerDownRight} color="textSecondary" size={sizes.smallIcon} isDirectional />
+      </View>
       <Text
         variant="caption"
         color="textSecondary"
@@ -25,6 +27,8 @@ export function DestinationUrl({ longUrl, numberOfLines = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  // Aligns the icon with the first line.
+  icon: { paddingTop: 2 },
   url: { flexShrink: 1 },
 });

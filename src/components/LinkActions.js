@@ -23,9 +23,11 @@ function ActionTile({ icon, label, isPrimary = false, onPress }) {
         variant="caption"
         weight={500}
         color={color}
+        align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -34,11 +36,13 @@ function ActionTile({ icon, label, isPrimary = false, onPress }) {
 }
 
 /** Copy, Share, Open and QR for the `shortUrl` of a link or post. */
-export function LinkActions({ link: { shortUrl, title } }) {
+export function LinkActions({ link: { shortUrl, title, ownerId } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { copyText, shareUrl, openUrl } = useUrlActions();
+  // The API sends `ownerId` with the member's own links, and never with a post.
+  const isOwnLink = ownerId !== undefined;
   return (
     <View style={styles.row}>
       <ActionTile
@@ -52,7 +56,7 @@ export function LinkActions({ link: { shortUrl, title } }) {
       <ActionTile
         icon={QrCode}
         label={t('common.qr')}
-        onPress={() => navigation.navigate('Qr', { shortUrl, title })}
+        onPress={() => navigation.navigate('Qr', { shortUrl, title, isOwnLink })}
       />
     </View>
   );
@@ -61,15 +65,19 @@ export function LinkActions({ link: { shortUrl, title } }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flex: 1,
+    // A tile with a long label takes width from the others.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
+  // Keeps the tiles with short labels equally wide.
+  label: { minWidth: 38, maxWidth: '100%' },
   primaryTile: { backgroundColor: colors.primary },
 }));

@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../services/i18n/useFormatters';
 import { usePreviewPolling } from '../services/queries/links';
@@ -18,7 +18,7 @@ import { IconButton } from './IconButton';
 import { getLinkStatus } from './linkStatus';
 import { ShortUrl } from './ShortUrl';
 import { Text } from './Text';
-import { sizes, spacing } from './theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 import { useUrlActions } from './useUrlActions';
 
@@ -33,6 +33,8 @@ export const LinkCard = memo(function LinkCard({ link }) {
   const navigation = useNavigation();
   const { formatNumber, formatRecentDate } = useFormatters();
   const { copyText } = useUrlActions();
+  // Beside the click count, large text would leave the title only a few characters.
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   usePreviewPolling(link);
 
   const title = getLinkTitle(link);
@@ -55,8 +57,12 @@ export const LinkCard = memo(function LinkCard({ link }) {
         onPress={() => navigation.navigate('LinkDetail', { linkId: link.id })}
         style={styles.body}
       >
-        <View style={styles.row}>
-          <Text variant="heading" numberOfLines={1} style={styles.title}>
+        <View style={isStacked ? styles.stackedHeader : styles.header}>
+          <Text
+            variant="heading"
+            numberOfLines={isStacked ? 2 : 1}
+            style={!isStacked && styles.title}
+          >
             {title}
           </Text>
           <Badge icon={ChartNoAxesColumn} label={formatNumber(link.clicks)} />
@@ -71,7 +77,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
             {status && (
               <View style={styles.status}>
                 <Icon icon={status.icon} color={status.tone} size={sizes.smallIcon} />
-                <Text variant="caption" weight={500} color={status.tone}>
+                <Text variant="caption" weight={500} color={status.tone} style={styles.statusLabel}>
                   {t(status.labelKey)}
                 </Text>
               </View>
@@ -99,11 +105,13 @@ const styles = StyleSheet.create({
     paddingStart: sizes.thumbnail + 2 * spacing.md,
     paddingEnd: spacing.md,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedHeader: { alignItems: 'flex-start', gap: spacing.xs },
   title: { flex: 1 },
   details: { gap: 1, paddingEnd: sizes.touchTarget - spacing.sm, paddingBottom: 2 },
   metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusLabel: { flexShrink: 1 },
   thumbnailColumn: {
     position: 'absolute',
     top: 0,

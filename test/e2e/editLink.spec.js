@@ -31,7 +31,7 @@ test('a paused link redirects to its fallback', async ({ app, page, member }) =>
   expect(await saveAndVisit(app, page, link)).toBe(NEW_URL);
 });
 
-test('a pasted short link stands for its destination', async ({ app, page, member }) => {
+test('a pasted short URL is replaced with its destination', async ({ app, page, member }) => {
   const { shortUrl } = await member.createLink({ longUrl: NEW_URL });
   const link = await openEditLink(app, member);
 

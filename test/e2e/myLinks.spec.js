@@ -27,7 +27,7 @@ test('acceptance check 9: saved cards and the banner show in airplane mode', asy
   await expect(getCards(app)).toContainText(['Autumn menu']);
 });
 
-test('the app recovers by itself when the server answers again', async ({ app, page, member }) => {
+test('the list refreshes when the server is reachable again', async ({ app, page, member }) => {
   await openWithSavedLink({ app, page, member });
   await page.route('**/api/**', (route) => route.abort());
   await app.restart();

@@ -74,7 +74,7 @@ function describeImage(image) {
   };
 }
 
-test('acceptance check 6: the shared PNG leads to the destination', async ({
+test('acceptance check 6: the shared PNG redirects to the destination', async ({
   app,
   page,
   member,

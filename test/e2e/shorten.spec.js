@@ -45,7 +45,7 @@ test('acceptance check 2: Undo deletes a link from the clipboard', async ({
   expect(await listLinks(member)).toEqual([]);
 });
 
-test('acceptance check 3: a custom name can be used once', async ({ app, member }) => {
+test('acceptance check 3: a duplicate slug is refused', async ({ app, member }) => {
   // A slug is never reused, so a repeated run needs its own.
   const slug = `promo2025-${member.user.id.slice(0, 8)}`;
   await app.open({ member });
@@ -57,7 +57,7 @@ test('acceptance check 3: a custom name can be used once', async ({ app, member 
   await expect(app.getByText('That name is taken')).toBeVisible();
 });
 
-test('acceptance check 4: an FTP address is refused', async ({ app, member }) => {
+test('acceptance check 4: an FTP URL is refused', async ({ app, member }) => {
   await app.open({ member });
 
   await submitLink(app, 'ftp://x.y');
@@ -66,7 +66,7 @@ test('acceptance check 4: an FTP address is refused', async ({ app, member }) =>
   expect(await listLinks(member)).toEqual([]);
 });
 
-test('acceptance check 8: a shared page waits in the field', async ({ app, page, member }) => {
+test('acceptance check 8: a shared URL only fills the field', async ({ app, page, member }) => {
   await app.open({ member, route: 'MyLinks' });
 
   await page.evaluate((url) => {
@@ -77,7 +77,7 @@ test('acceptance check 8: a shared page waits in the field', async ({ app, page,
   expect(await listLinks(member)).toEqual([]);
 });
 
-test('a share survives sign-in', async ({ app, member }) => {
+test('a URL shared before sign-in fills the field after it', async ({ app, member }) => {
   await app.open({ fakeOptions: { sharedText: COPIED_URL } });
 
   await app.getByRole('textbox', { name: 'E-mail' }).fill(member.email);

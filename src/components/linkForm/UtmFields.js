@@ -1,10 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getQueryParameter, setQueryParameter } from '../../utils/queryParameters';
+import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { VERBATIM_INPUT_PROPS } from './inputProps';
-import { SectionHeading } from './SectionHeading';
 
 const PARAMETERS = [
   { name: 'utm_source', labelKey: 'links.utm.source', example: 'instagram' },
@@ -19,10 +20,14 @@ export function UtmFields({ control }) {
   const hasUrl = field.value.trim() !== '';
   return (
     <>
-      <SectionHeading
-        title={t('links.utm.title')}
-        description={hasUrl ? t('links.utm.description') : t('links.utm.urlRequired')}
-      />
+      <View>
+        <Text role="heading" variant="heading">
+          {t('links.utm.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {hasUrl ? t('links.utm.description') : t('links.utm.urlRequired')}
+        </Text>
+      </View>
       {hasUrl &&
         PARAMETERS.map(({ name, labelKey, example }) => (
           <TextField

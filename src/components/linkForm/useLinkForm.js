@@ -13,17 +13,17 @@ export function useLinkForm(defaultValues) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const form = useForm({ defaultValues, resolver });
-  const showRefusal = useFormErrorHandler(form);
+  const showApiError = useFormErrorHandler(form);
 
   function showError(error) {
     haptics.notifyWarning();
     if (error.isOffline) {
-      // This outlasts the outage, after which "Needs connection" would be wrong.
+      // The message remains after reconnection, when "Needs connection" would be wrong.
       form.setError('root', { message: t('links.interrupted') });
     } else {
-      showRefusal(error);
+      showApiError(error);
     }
-    // This scrolls to the field, which the expanded options may have pushed out of view.
+    // Focusing scrolls to the field, which the expanded options may have moved out of view.
     if (error.details.field) {
       form.setFocus(error.details.field);
     }

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { DestinationUrl } from '../../components/DestinationUrl';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ExpiryField } from '../../components/linkForm/ExpiryField';
 import { FallbackField } from '../../components/linkForm/FallbackField';
 import { FormSwitch } from '../../components/linkForm/FormSwitch';
-import { LabelFields } from '../../components/linkForm/LabelFields';
 import { SubmitButton } from '../../components/linkForm/SubmitButton';
+import { TitleAndTagsFields } from '../../components/linkForm/TitleAndTagsFields';
 import { UrlField } from '../../components/linkForm/UrlField';
 import { useLinkForm } from '../../components/linkForm/useLinkForm';
 import { UtmFields } from '../../components/linkForm/UtmFields';
@@ -57,7 +59,10 @@ export function EditLinkForm({ link }) {
       }
     >
       <Card>
-        <ShortUrl shortUrl={link.shortUrl} variant="subtitle" />
+        <View>
+          <ShortUrl shortUrl={link.shortUrl} variant="subtitle" />
+          <DestinationUrl longUrl={link.longUrl} numberOfLines={3} />
+        </View>
         <UrlField
           control={control}
           name="longUrl"
@@ -68,7 +73,7 @@ export function EditLinkForm({ link }) {
         />
       </Card>
       <Card>
-        <LabelFields control={control} pageTitle={link.isCustomTitle ? null : link.title} />
+        <TitleAndTagsFields control={control} pageTitle={link.isCustomTitle ? null : link.title} />
       </Card>
       <Card>
         <FormSwitch

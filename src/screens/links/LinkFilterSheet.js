@@ -12,7 +12,7 @@ import { spacing } from '../../components/theme/tokens';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useTags } from '../../services/queries/links';
 
-function TagChoices({ tagsQuery: { data: tags, error }, selectedTag, onSelect }) {
+function TagOptions({ tagsQuery: { data: tags, error }, selectedTag, onSelect }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (!tags) {
@@ -54,7 +54,7 @@ export function LinkFilterSheet({ isOpen, onClose, filters, onChange }) {
       <Text role="heading" variant="heading" style={styles.tagsHeading}>
         {t('myLinks.tags')}
       </Text>
-      <TagChoices
+      <TagOptions
         tagsQuery={tagsQuery}
         selectedTag={filters.tag}
         onSelect={(tag) => onChange({ tag })}

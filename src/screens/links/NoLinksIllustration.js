@@ -7,7 +7,7 @@ import { SkeletonBlock } from '../../components/Skeleton';
 import { createThemedStyles } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
 
-const RECEDING_CARDS = [
+const CARD_STYLES = [
   { width: '100%', opacity: 1 },
   { width: '91%', opacity: 0.6 },
   { width: '82%', opacity: 0.3 },
@@ -17,7 +17,7 @@ export function NoLinksIllustration() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.stack}>
-      {RECEDING_CARDS.map((cardStyle) => (
+      {CARD_STYLES.map((cardStyle) => (
         <Card key={cardStyle.width} isPadded={false} style={[styles.card, cardStyle]}>
           <View style={styles.tile}>
             <Icon icon={Link} color="primary" />

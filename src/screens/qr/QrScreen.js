@@ -19,13 +19,17 @@ import { QrPreview } from './QrPreview';
 import { useQrExport } from './useQrExport';
 
 export function QrScreen({ route }) {
-  const { shortUrl, title } = route.params;
+  const { shortUrl, title, isOwnLink } = route.params;
   const { t } = useTranslation();
   const [color, setColor] = useState(QR_COLORS.green);
   const [logo, setLogo] = useState(null);
   const qrCode = useMemo(() => createQrCode({ shortUrl, color, logo }), [shortUrl, color, logo]);
   const exportViewRef = useRef(null);
-  const { savePng, sharePng, shareSvg } = useQrExport({ shortUrl, qrCode, exportViewRef });
+  const { pendingAction, savePng, sharePng, shareSvg } = useQrExport({
+    shortUrl,
+    qrCode,
+    exportViewRef,
+  });
 
   const footer = (
     <View style={styles.actions}>
@@ -34,9 +38,16 @@ export function QrScreen({ route }) {
         icon={Download}
         label={t('common.save')}
         style={styles.action}
+        isLoading={pendingAction === 'savePng'}
         onPress={savePng}
       />
-      <Button icon={Share} label={t('common.share')} style={styles.action} onPress={sharePng} />
+      <Button
+        icon={Share}
+        label={t('common.share')}
+        style={styles.action}
+        isLoading={pendingAction === 'sharePng'}
+        onPress={sharePng}
+      />
     </View>
   );
 
@@ -62,9 +73,11 @@ export function QrScreen({ route }) {
             onPress={shareSvg}
           />
         </ListGroup>
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('phone.qr.hint')}
-        </Text>
+        {isOwnLink && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('phone.qr.hint')}
+          </Text>
+        )}
       </Screen>
     </View>
   );

@@ -1,30 +1,33 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast } from '../../components/toasts';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { createQrFileName, createQrSvg } from './qrCode';
 
-/** The export actions of `qrCode`. The PNG is a capture of the view in `exportViewRef`. */
+/**
+ * The export actions of `qrCode`. The PNG is a capture of the view in `exportViewRef`.
+ * `pendingAction` is the name of the action in progress, or null.
+ */
 export function useQrExport({ shortUrl, qrCode, exportViewRef }) {
   const { t } = useTranslation();
   const { browser, crashReporter, haptics, imageCapture, photos, sharing } = useServices();
-  const isExportingRef = useRef(false);
+  const [pendingAction, setPendingAction] = useState(null);
 
   /** Ignores a call while another is running, so a double tap saves one photo. */
-  async function runExport(exportFile) {
-    if (isExportingRef.current) {
+  async function runExport(actionName, exportFile) {
+    if (pendingAction) {
       return;
     }
-    isExportingRef.current = true;
+    setPendingAction(actionName);
     try {
       await exportFile();
     } catch (error) {
       crashReporter.recordError(error);
       showErrorToast(t('phone.qr.exportFailed'));
     } finally {
-      isExportingRef.current = false;
+      setPendingAction(null);
     }
   }
 
@@ -55,8 +58,9 @@ export function useQrExport({ shortUrl, qrCode, exportViewRef }) {
   }
 
   return {
-    savePng: () => runExport(savePng),
-    sharePng: () => runExport(sharePng),
-    shareSvg: () => runExport(shareSvg),
+    pendingAction,
+    savePng: () => runExport('savePng', savePng),
+    sharePng: () => runExport('sharePng', sharePng),
+    shareSvg: () => runExport('shareSvg', shareSvg),
   };
 }

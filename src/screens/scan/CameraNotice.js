@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../services/providers/ServicesProvider';
 
-/** Explains why there is no picture. `status` is `checking`, or a key of `notices`. */
+/** Replaces the camera preview with the reason for its absence. `status` is `checking`, or a key of `notices`. */
 export function CameraNotice({ status }) {
   const { t } = useTranslation();
   const { browser } = useServices();

@@ -12,7 +12,7 @@ import { useServices } from '../../services/providers/ServicesProvider';
 import { useScanHandler } from './useScanHandler';
 import { SCRIM_COLOR, Viewfinder } from './Viewfinder';
 
-/** The camera picture with its controls. */
+/** The camera preview with its controls. */
 export function Scanner({ onUrl, onUnavailable }) {
   const { t } = useTranslation();
   const { camera } = useServices();

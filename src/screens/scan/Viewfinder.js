@@ -13,7 +13,7 @@ const CORNERS_PATH =
 const MAX_WIDTH_RATIO = 0.66;
 const MAX_HEIGHT_RATIO = 0.36;
 
-/** Keeps text legible over any camera picture. */
+/** Keeps text legible over any camera preview. */
 export const SCRIM_COLOR = 'rgba(10, 16, 13, 0.8)';
 
 export function Viewfinder({ isWarningVisible }) {
@@ -23,8 +23,8 @@ export function Viewfinder({ isWarningVisible }) {
   const size = Math.min(width * MAX_WIDTH_RATIO, height * MAX_HEIGHT_RATIO);
   return (
     <View style={styles.container}>
-      <View aria-hidden>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
+      <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
             d={CORNERS_PATH}
             fill="none"
@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
+  // Large text takes its height from the frame, since this screen does not scroll.
+  frame: { flexShrink: 1 },
   instructions: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

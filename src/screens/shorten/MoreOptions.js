@@ -9,7 +9,7 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ExpiryField } from '../../components/linkForm/ExpiryField';
 import { FallbackField } from '../../components/linkForm/FallbackField';
-import { LabelFields } from '../../components/linkForm/LabelFields';
+import { TitleAndTagsFields } from '../../components/linkForm/TitleAndTagsFields';
 import { UtmFields } from '../../components/linkForm/UtmFields';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/ThemeProvider';
@@ -46,7 +46,7 @@ export function MoreOptions({ control }) {
       </Touchable>
       {isExpanded && (
         <View style={styles.fields}>
-          <LabelFields control={control} />
+          <TitleAndTagsFields control={control} />
           <View style={styles.divider} />
           <UtmFields control={control} />
           <View style={styles.divider} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
@@ -13,6 +14,7 @@ import { useSettings } from '../../services/providers/SettingsProvider';
 /** Shows a member without links the ways to shorten that the form does not reveal. */
 export function ShortcutTips() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { settings } = useSettings();
   return (
     <>
@@ -24,7 +26,11 @@ export function ShortcutTips() {
           <ListRow icon={ClipboardCheck} label={t('links.tips.clipboard')} />
         )}
         <ListRow icon={Share} label={t('links.tips.share')} />
-        <ListRow icon={ScanLine} label={t('links.tips.scan')} />
+        <ListRow
+          icon={ScanLine}
+          label={t('links.tips.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
       </ListGroup>
     </>
   );

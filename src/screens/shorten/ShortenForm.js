@@ -10,7 +10,7 @@ import { MoreOptions } from './MoreOptions';
 import { SlugField } from './SlugField';
 
 export function ShortenForm({ shortener, isLoading }) {
-  const { form, domainChoice, resetCount, submitForm } = shortener;
+  const { form, domainSelection, resetCount, submitForm } = shortener;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { control } = form;
@@ -29,7 +29,7 @@ export function ShortenForm({ shortener, isLoading }) {
         isLabelHidden
         placeholder={t('links.longUrlPlaceholder')}
       />
-      <SlugField {...returnKeyProps} control={control} domainChoice={domainChoice} />
+      <SlugField {...returnKeyProps} control={control} domainSelection={domainSelection} />
       <View>
         <FormSwitch
           control={control}

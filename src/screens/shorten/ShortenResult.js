@@ -12,12 +12,15 @@ import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { useLink } from '../../services/queries/links';
+import { useRefetchOnFocus } from '../../services/queries/useRefetchOnFocus';
 import { RecentLinks } from './RecentLinks';
 
-/** The new link, which follows later edits and gives way to the recent links once deleted. */
-export function ShortenResult({ link: createdLink, isCopied }) {
+/** The new link, with any later edits. Once it is deleted, the recent links replace it. */
+export function ShortenResult({ link: createdLink, isCopied, onLayout }) {
   const { t } = useTranslation();
-  const { data: link = createdLink, error } = useLink(createdLink.id);
+  const { data: link = createdLink, error, refetch } = useLink(createdLink.id);
+  // The link may have been deleted on another screen.
+  useRefetchOnFocus(refetch);
   const status = isCopied ? t('common.copied') : t('links.ready');
 
   useEffect(() => {
@@ -29,7 +32,7 @@ export function ShortenResult({ link: createdLink, isCopied }) {
   }
   return (
     <>
-      <HeroPanel>
+      <HeroPanel onLayout={onLayout}>
         <View style={styles.summary}>
           <View style={styles.status}>
             <Icon icon={CircleCheck} color="primary" size={sizes.smallIcon} />

@@ -9,6 +9,7 @@ import { RecentLinks } from './RecentLinks';
 import { ShortenForm } from './ShortenForm';
 import { ShortenResult } from './ShortenResult';
 import { useClipboardShortening } from './useClipboardShortening';
+import { useResultScroll } from './useResultScroll';
 import { useScannedUrl } from './useScannedUrl';
 import { useShareIntake } from './useShareIntake';
 import { useShortener } from './useShortener';
@@ -17,6 +18,7 @@ export function ShortenScreen({ navigation, route }) {
   const { t } = useTranslation();
   const shortener = useShortener();
   const { notice, result } = shortener;
+  const { scrollRef, handleResultLayout } = useResultScroll(result);
 
   const { checkForShare } = useShareIntake(shortener);
   const { isShorteningScan } = useScannedUrl(shortener, route.params?.scannedUrl);
@@ -26,6 +28,7 @@ export function ShortenScreen({ navigation, route }) {
     <Screen
       title={t('common.tabs.shorten')}
       variant="tab"
+      scrollRef={scrollRef}
       actions={
         <IconButton
           icon={ScanLine}
@@ -37,7 +40,11 @@ export function ShortenScreen({ navigation, route }) {
       <OfflineBanner />
       {notice && <Banner message={notice} />}
       <ShortenForm shortener={shortener} isLoading={shortener.isCreating || isShorteningScan} />
-      {result ? <ShortenResult {...result} /> : <RecentLinks />}
+      {result ? (
+        <ShortenResult key={result.link.id} {...result} onLayout={handleResultLayout} />
+      ) : (
+        <RecentLinks />
+      )}
     </Screen>
   );
 }

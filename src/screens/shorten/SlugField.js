@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,17 +16,18 @@ import { useSession } from '../../services/providers/SessionProvider';
 import { DomainSheet } from './DomainSheet';
 
 // In a narrower window, or with larger text, the full placeholder would be clipped.
-const FULL_PLACEHOLDER_MIN_WIDTH = 380;
+const FULL_PLACEHOLDER_MIN_WIDTH = 370;
 
 /** The domain picker and the custom name, which read left to right like the short URL. */
-export function SlugField({ domainChoice, ...props }) {
+export function SlugField({ domainSelection, ...props }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isRtl } = useTheme();
   const { user } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
-  const { domain } = domainChoice;
+  const { domain } = domainSelection;
   const hostname = domain?.displayHostname ?? user.defaultDomain;
 
   const domainButton = (
@@ -59,8 +61,17 @@ export function SlugField({ domainChoice, ...props }) {
         trailing={isRtl && domainButton}
         {...props}
       />
-      {domain && !domain.isRouted && <Banner message={t('domains.routing.warning')} />}
-      <DomainSheet {...domainChoice} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      {domain && !domain.isRouted && (
+        <Banner
+          message={t('domains.routing.warning')}
+          action={{ label: t('links.domain.setUp'), onPress: () => navigation.navigate('Domains') }}
+        />
+      )}
+      <DomainSheet
+        {...domainSelection}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -1,32 +1,42 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLinkForm } from '../../components/linkForm/useLinkForm';
 import { EMPTY_LINK_VALUES, getChangedFields, toLinkFields } from '../../utils/linkForm';
-import { useDomainChoice } from './useDomainChoice';
+import { useDomainSelection } from './useDomainSelection';
 import { useLinkCreation } from './useLinkCreation';
 
-/** The state of the Shorten screen, and what its form and its three URL sources can do with it. */
+/** The state of the Shorten screen, and the actions of its form, clipboard, scan and share inputs. */
 export function useShortener() {
   const { form, showError } = useLinkForm(EMPTY_LINK_VALUES);
   const { createLink, isCreating, result, clearResult } = useLinkCreation();
-  const domainChoice = useDomainChoice();
+  const domainSelection = useDomainSelection();
   const [notice, setNotice] = useState(null);
   const [resetCount, setResetCount] = useState(0);
 
-  // A notice is about the text that arrived, so it ends when the URL field changes.
+  // `notice` and `result` describe the previous URL. The reset after a submission keeps `result`.
+  const handleUrlChange = useEffectEvent((longUrl) => {
+    setNotice(null);
+    if (longUrl !== '') {
+      clearResult();
+    }
+  });
+
   useEffect(
     () =>
       form.subscribe({
         name: 'longUrl',
         formState: { values: true },
-        callback: () => setNotice(null),
+        callback: ({ values }) => handleUrlChange(values.longUrl),
       }),
     [form],
   );
 
   function createFromValues(values) {
-    return createLink({ ...toLinkFields(values), domain: domainChoice.domain?.hostname ?? null });
+    return createLink({
+      ...toLinkFields(values),
+      domain: domainSelection.domain?.hostname ?? null,
+    });
   }
 
   async function submitValues(values) {
@@ -58,7 +68,7 @@ export function useShortener() {
 
   return {
     form,
-    domainChoice,
+    domainSelection,
     notice,
     result,
     resetCount,

@@ -48,7 +48,7 @@ test.each([
   expect(getChanges()).toEqual([expectedChanges]);
 });
 
-test("an emptied title asks for the page's own", async () => {
+test('a cleared title is sent as null', async () => {
   const { saveLink, getChanges } = await renderEditLink({ isCustomTitle: true });
   await fillField('Title', '');
 
@@ -77,7 +77,7 @@ test('a refused change shows its reason and keeps the text', async () => {
   expect(screen.getByLabelText('Destination')).toHaveDisplayValue(NEW_URL);
 });
 
-test('closing with unsaved changes asks first', async () => {
+test('closing with unsaved changes requires confirmation', async () => {
   const { user } = await renderEditLink();
   await fillField('Title', 'Winter menu');
 

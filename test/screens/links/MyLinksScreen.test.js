@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NO_REPLY, refuse } from '../../support/apiStub';
 import { buildLink, buildLinks, buildPage } from '../../support/factories';
 import { getCurrentRoute, navigateTo, renderApp } from '../../support/renderApp';
-import { getCard, getListView, renderMyLinks } from './myLinksSupport';
+import { getCard, getListView, renderMyLinks } from './renderMyLinks';
 
 describe('a card', () => {
   test('shows the title, short URL, clicks and creation date', async () => {
@@ -77,7 +77,7 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('leads from the empty state to Shorten', async () => {
+  test('opens Shorten from the empty state', async () => {
     const { user } = await renderApp({ route: 'MyLinks' });
 
     await user.press(await screen.findByText('Shorten a link'));

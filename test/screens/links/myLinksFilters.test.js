@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as linkStatus from '../../../src/components/linkStatus';
 import { buildLink, buildPage } from '../../support/factories';
-import { getCardTitles, renderMyLinks } from './myLinksSupport';
+import { getCardTitles, renderMyLinks } from './renderMyLinks';
 
 const MENU = buildLink({ id: 1, title: 'Autumn menu' });
 const BOOKING = buildLink({ id: 2, slug: 'book', title: 'Book a table' });
@@ -21,7 +21,7 @@ function renderWithFilter(expectedQuery, filteredLinks) {
 const typeSearch = (text) => fireEvent.changeText(screen.getByLabelText('Search links'), text);
 const waitForCards = (titles) => waitFor(() => expect(getCardTitles()).toEqual(titles));
 
-async function chooseFilter(user, label) {
+async function selectFilter(user, label) {
   await user.press(screen.getByLabelText('Sort and filter'));
   await user.press(await screen.findByText(label));
   await user.press(screen.getByText('Done'));
@@ -29,7 +29,7 @@ async function chooseFilter(user, label) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('shows the results of a search without its surrounding spaces', async () => {
+test('shows the results of a search with its text trimmed', async () => {
   await renderWithFilter({ search: 'book' }, [BOOKING]);
 
   typeSearch(' book ');
@@ -37,7 +37,7 @@ test('shows the results of a search without its surrounding spaces', async () =>
   await waitFor(() => expect(getCardTitles()).toEqual(['Book a table']));
 });
 
-test('sends one call for text that is typed without a pause', async () => {
+test('debounces the search text', async () => {
   const { api } = await renderWithFilter({ search: 'book' }, [BOOKING]);
 
   ['b', 'bo', 'boo', 'book'].forEach(typeSearch);
@@ -58,7 +58,7 @@ test('does not render a card again that a search leaves unchanged', async () => 
   expect(getLinkStatus).not.toHaveBeenCalled();
 });
 
-test('leads from a search without results back to all links', async () => {
+test('clears a search without results with "Show all links"', async () => {
   const { user } = await renderWithFilter({ search: 'zzz' }, []);
   typeSearch('zzz');
 
@@ -70,7 +70,7 @@ test('leads from a search without results back to all links', async () => {
 test('sorts by clicks', async () => {
   const { user } = await renderWithFilter({ sort: 'clicks' }, [BOOKING, MENU]);
 
-  await chooseFilter(user, 'Most clicked');
+  await selectFilter(user, 'Most clicked');
 
   await waitFor(() => expect(getCardTitles()).toEqual(['Book a table', 'Autumn menu']));
 });
@@ -78,14 +78,14 @@ test('sorts by clicks', async () => {
 test('filters by tag', async () => {
   const { user } = await renderWithFilter({ tag: 'print' }, [MENU]);
 
-  await chooseFilter(user, 'print');
+  await selectFilter(user, 'print');
 
   await waitFor(() => expect(getCardTitles()).toEqual(['Autumn menu']));
 });
 
 test('removes a filter with its chip', async () => {
   const { user } = await renderWithFilter({ tag: 'print' }, [MENU]);
-  await chooseFilter(user, 'print');
+  await selectFilter(user, 'print');
   await waitForCards(['Autumn menu']);
 
   await user.press(screen.getByLabelText('Remove filter: print'));

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
 import { buildLink, buildPage } from '../../support/factories';
 import { navigateTo, renderApp, restartApp } from '../../support/renderApp';
-import { getCard, getCardTitles, renderMyLinks } from './myLinksSupport';
+import { getCard, getCardTitles, renderMyLinks } from './renderMyLinks';
 
 const BANNER = 'Offline — showing saved links';
 const LINKS = [
@@ -62,7 +62,7 @@ test.each([
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
 });
 
-test('refreshes by itself when the network returns', async () => {
+test('refreshes automatically when the network returns', async () => {
   const { api, services } = await renderWithSavedLinks();
   await restartInAirplaneMode({ api, services });
   api.setOffline(false);
@@ -85,7 +85,7 @@ test('keeps the cards when the connection drops while the app is open', async ()
   expect(getCard('Café menu')).toBeOnTheScreen();
 });
 
-test('says that it is offline when no link is saved', async () => {
+test('shows the offline state when no link is saved', async () => {
   await renderApp({ route: 'MyLinks', api: { 'GET /.*': OFFLINE } });
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { NO_REPLY } from '../../support/apiStub';
 import { decodeQrPng } from '../../support/decodeQrPng';
 import { renderApp } from '../../support/renderApp';
 import { captureRenderedQr } from './captureRenderedQr';
@@ -27,6 +28,12 @@ test('shows the code with its short URL and title', async () => {
   expect(screen.getByText('Autumn menu')).toBeOnTheScreen();
 });
 
+test("omits the hint about the destination for another member's link", async () => {
+  await renderQrScreen();
+
+  expect(screen.queryByText(/Change the destination/)).toBeNull();
+});
+
 test('acceptance check 6: Share passes a PNG of the code to the share sheet', async () => {
   const { shareFile } = await renderQrScreen({
     services: { imageCapture: { capturePng: captureRenderedQr } },
@@ -44,7 +51,7 @@ test('a guest can share a code offline', async () => {
   expect((await shareFile('Share')).mimeType).toBe('image/png');
 });
 
-test('the exported code has the chosen color', async () => {
+test('the exported code has the selected color', async () => {
   const { shareFile, user } = await renderQrScreen();
 
   await user.press(screen.getByRole('radio', { name: 'Blue' }));
@@ -62,8 +69,17 @@ describe('Save', () => {
     expect(services.photos.savedFiles).toMatchObject([{ name: 'qr-menu.png' }]);
   });
 
+  test('is busy while saving', async () => {
+    const capturePng = () => NO_REPLY;
+    const { pressButton } = await renderQrScreen({ services: { imageCapture: { capturePng } } });
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+  });
+
   test('ignores a second tap while saving', async () => {
-    const capturePng = jest.fn(() => new Promise(() => {}));
+    const capturePng = jest.fn(() => NO_REPLY);
     const { pressButton } = await renderQrScreen({ services: { imageCapture: { capturePng } } });
 
     await pressButton('Save');
@@ -95,7 +111,7 @@ describe('Save', () => {
 });
 
 describe('logo', () => {
-  test('a chosen photo is exported', async () => {
+  test('a selected photo is exported', async () => {
     const { pressButton, services, shareFile } = await renderQrScreen();
     services.photos.nextImage = LOGO;
 

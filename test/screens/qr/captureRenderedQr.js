@@ -10,7 +10,7 @@ const STROKE_PATTERN = /M(\S+) (\S+) L(\S+)/g;
 // Decoding a full-size image is slow in Jest's sandbox; the end-to-end tests do that.
 const PIXELS_PER_MODULE = 3;
 
-/** Stands in for the native capture: paints the horizontal strokes that `viewRef` renders. */
+/** A fake of the native capture. Rasterizes the horizontal strokes that `viewRef` renders. */
 export async function captureRenderedQr(viewRef) {
   const image = screen.UNSAFE_getAllByType(QrImage).find(({ props }) => props.ref === viewRef);
   const svg = image.findByType(Svg).props;

@@ -99,7 +99,7 @@ describe('a code without a URL', () => {
     expect(services.haptics.notifications).toEqual(['warning']);
   });
 
-  test('loses its warning after leaving the picture', async () => {
+  test('hides the warning WARNING_DURATION_MS after the last frame', async () => {
     const { scanFrames } = await startScanner();
     installFakeTimers();
     await scanFrames(WIFI_CODE);
@@ -119,7 +119,7 @@ describe('a code without a URL', () => {
 });
 
 describe('camera', () => {
-  test('the torch button turns the light on', async () => {
+  test('the torch button turns the torch on', async () => {
     const { services, user } = await startScanner();
 
     await user.press(screen.getByRole('button', { name: 'Turn the light on' }));
@@ -135,7 +135,7 @@ describe('camera', () => {
     expect(services.camera.isRunning()).toBe(false);
   });
 
-  test('a device without one leads back to Shorten', async () => {
+  test('a device without one offers to return to Shorten', async () => {
     const { user } = await openScan({ fakeOptions: { hasCamera: false } });
 
     await user.press(await screen.findByRole('button', { name: 'Type the link instead' }));
@@ -145,7 +145,7 @@ describe('camera', () => {
 });
 
 describe('permission', () => {
-  test('is explained while the system asks', async () => {
+  test('is explained during the system prompt', async () => {
     const { services } = await renderApp({ fakeOptions: { cameraPermission: 'undetermined' } });
     services.camera.requestPermission = () => NO_REPLY;
 

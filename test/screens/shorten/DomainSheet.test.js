@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../support/factories';
-import { getCurrentRoute } from '../../support/renderApp';
+import { getCurrentRoute, restartApp } from '../../support/renderApp';
 import { renderShorten, submitUrl } from './renderShorten';
 
 const DOMAINS = [
-  { id: 1, hostname: 'xn--caf-dma.example', displayHostname: 'café.example', status: 'verified' },
+  {
+    id: 1,
+    hostname: 'xn--caf-dma.example',
+    displayHostname: 'café.example',
+    status: 'verified',
+    isRouted: false,
+  },
   { id: 2, hostname: 'new.example', displayHostname: 'new.example', status: 'pending' },
 ];
 
@@ -23,7 +29,7 @@ test('the picker omits a domain that is not verified', async () => {
   expect(screen.queryByRole('radio', { name: 'new.example' })).toBeNull();
 });
 
-test('the picked domain is used for every following link', async () => {
+test('the selected domain is used for every following link', async () => {
   const { user, getCreatedFields } = await openDomainSheet(DOMAINS);
   await user.press(await screen.findByRole('radio', { name: 'café.example' }));
 
@@ -36,10 +42,39 @@ test('the picked domain is used for every following link', async () => {
   ]);
 });
 
-test('the picker leads a member without domains to Domains', async () => {
+test('the picker opens Domains for a member without domains', async () => {
   const { user } = await openDomainSheet([]);
 
   await user.press(await screen.findByRole('button', { name: 'Use your own domain' }));
 
   expect(getCurrentRoute().name).toBe('Domains');
+});
+
+test('the warning of a domain that is not routed opens Domains', async () => {
+  const { user } = await openDomainSheet(DOMAINS);
+  await user.press(await screen.findByRole('radio', { name: 'café.example' }));
+
+  await user.press(screen.getByRole('button', { name: 'Set up' }));
+
+  expect(getCurrentRoute().name).toBe('Domains');
+});
+
+test('the selected domain is restored after a restart', async () => {
+  const { user, services } = await openDomainSheet(DOMAINS);
+  await user.press(await screen.findByRole('radio', { name: 'café.example' }));
+
+  await restartApp({ services });
+
+  expect(await screen.findByRole('button', { name: 'Domain: café.example' })).toBeOnTheScreen();
+});
+
+test('a stored selection that is not verified falls back to the default domain', async () => {
+  const { user, getCreatedFields } = await renderShorten({
+    api: { 'GET /domains': buildPage(DOMAINS) },
+    settings: { selectedDomainId: 2 },
+  });
+
+  await submitUrl(user);
+
+  expect(getCreatedFields()).toMatchObject([{ domain: null }]);
 });

@@ -33,7 +33,7 @@ test('the title, tags and fallback are sent with the link', async () => {
   ]);
 });
 
-test('the picked expiry time is sent with the link', async () => {
+test('the selected expiry time is sent with the link', async () => {
   const { user, getCreatedFields } = await renderOptions();
   await user.press(screen.getByRole('switch', { name: 'Expiry' }));
   await user.press(screen.getByRole('button', { name: /Change expiry/ }));
@@ -55,7 +55,7 @@ test('a tag in use is added with one tap', async () => {
   expect(screen.getByLabelText('Tags')).toHaveDisplayValue('menu, print');
 });
 
-test('the UTM fields read the query of the address', async () => {
+test('the UTM fields read the query of the URL', async () => {
   await renderOptions();
 
   await fillField('Long link', 'example.org/?utm_medium=print+ad');

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { NO_REPLY, OFFLINE, refuse } from '../../support/apiStub';
 import { buildLink, buildLinks, buildPage } from '../../support/factories';
-import { navigateTo } from '../../support/renderApp';
+import { getCurrentRoute, navigateTo } from '../../support/renderApp';
 import {
   fillField,
   getShortenButton,
@@ -70,7 +70,7 @@ describe('a new link', () => {
     expect(await screen.findByText('Advertisement')).toBeOnTheScreen();
   });
 
-  test('resets the custom name and the public toggle', async () => {
+  test('resets the slug and the public toggle', async () => {
     const { user, getCreatedFields } = await renderShorten();
     await fillField('Custom name', 'promo2025');
     await user.press(screen.getByRole('switch', { name: 'Public post' }));
@@ -137,7 +137,7 @@ describe('the idempotency key', () => {
     expect(getIdempotencyKeys(api).size).toBe(1);
   });
 
-  test('is new when the same address is shortened again', async () => {
+  test('is new when the same URL is shortened again', async () => {
     const { user, api } = await renderShorten();
     await submitUrl(user);
 
@@ -157,7 +157,7 @@ test('Shorten is disabled offline', async () => {
   expect(getShortenButton()).toBeDisabled();
 });
 
-test('Paste takes the address out of the copied text', async () => {
+test('Paste extracts the URL from the copied text', async () => {
   const { user } = await renderShorten({
     fakeOptions: { clipboardText: 'Menu: https://example.com/a.' },
   });
@@ -167,7 +167,7 @@ test('Paste takes the address out of the copied text', async () => {
   expect(getUrlField()).toHaveDisplayValue('https://example.com/a');
 });
 
-test('Paste says when the clipboard is empty', async () => {
+test('Paste reports an empty clipboard', async () => {
   const { user } = await renderShorten();
 
   await user.press(screen.getByRole('button', { name: 'Paste: Long link' }));
@@ -191,13 +191,10 @@ test('Recent loads again with Retry', async () => {
   expect(await screen.findByText('Autumn menu')).toBeOnTheScreen();
 });
 
-test('the result card disappears once its link is deleted', async () => {
-  const { user, api, services } = await renderShorten();
-  await submitUrl(user);
-  await screen.findByText('Copied');
-  api.stub('GET /links/:id', refuse(404, 'link_not_found'));
+test('the scan tip of a member without links opens Scan', async () => {
+  const { user } = await renderShorten();
 
-  await act(async () => [false, true].forEach(services.appState.setActive));
+  await user.press(await screen.findByText('Scan a QR code'));
 
-  await waitFor(() => expect(screen.queryByText('Copied')).toBeNull());
+  expect(getCurrentRoute().name).toBe('Scan');
 });

@@ -7,7 +7,7 @@ import { renderApp } from '../../support/renderApp';
 export const SHORT_URL = 'https://atajo.example/k7Qm2x';
 export const NEW_URL_LOOKUP = { isShortUrl: false, hasBeenShortened: false, link: null };
 
-/** Routes that keep the links they create, like the server. */
+/** Stateful routes: the list and detail replies contain the links created so far. */
 function buildLinkRoutes() {
   let links = [];
   return {
@@ -27,7 +27,7 @@ function buildLinkRoutes() {
   };
 }
 
-/** `renderApp` with those routes. `getCreatedFields()` returns the body of each `POST /links`. */
+/** `renderApp` with `buildLinkRoutes`. `getCreatedFields()` returns the body of each `POST /links`. */
 export async function renderShorten(options = {}) {
   const app = await renderApp({ ...options, api: { ...buildLinkRoutes(), ...options.api } });
   await screen.findByLabelText('Long link');
@@ -47,11 +47,11 @@ export async function submitUrl(user, url = 'example.org/page') {
   await user.press(getShortenButton());
 }
 
-/** Leaves the app, runs `useOtherApp`, and returns once the stubbed replies have been handled. */
-export async function switchApps({ appState }, useOtherApp = () => {}) {
+/** Calls `runInBackground` while the app is inactive, then reactivates the app. */
+export async function switchApps({ appState }, runInBackground = () => {}) {
   await act(async () => {
     appState.setActive(false);
-    useOtherApp();
+    runInBackground();
     appState.setActive(true);
   });
 }

@@ -21,14 +21,14 @@ async function renderAndUndo(api) {
   return app;
 }
 
-test('a copied address becomes a private link at launch', async () => {
+test('a copied URL becomes a private link at launch', async () => {
   const { getCreatedFields } = await renderShorten({ fakeOptions: { clipboardText: COPIED_URL } });
 
   expect(await screen.findByText('Shortened from clipboard')).toBeOnTheScreen();
   expect(getCreatedFields()).toMatchObject([{ longUrl: COPIED_URL, slug: null, isPublic: false }]);
 });
 
-test('a copied address is shortened on return to the foreground', async () => {
+test('a copied URL is shortened on return to the foreground', async () => {
   const { services } = await renderShorten();
 
   await copyInOtherApp(services, COPIED_URL);
@@ -36,15 +36,23 @@ test('a copied address is shortened on return to the foreground', async () => {
   expect(services.clipboard.text).toBe(SHORT_URL);
 });
 
-test('a copied address waits until Shorten has focus', async () => {
+test('the clipboard is not read on another tab', async () => {
+  const { services } = await renderShorten();
+  await navigateTo('MyLinks');
+
+  await copyInOtherApp(services, COPIED_URL);
+
+  expect(services.clipboard.readCount).toBe(0);
+});
+
+test('a copied URL is shortened when Shorten gains focus', async () => {
   const { services } = await renderShorten();
   await navigateTo('MyLinks');
   await copyInOtherApp(services, COPIED_URL);
-  const readCountOnOtherTab = services.clipboard.readCount;
 
   await navigateTo('Shorten');
 
-  expect([readCountOnOtherTab, services.clipboard.text]).toEqual([0, SHORT_URL]);
+  expect(services.clipboard.text).toBe(SHORT_URL);
 });
 
 test('Undo deletes the link', async () => {
@@ -59,7 +67,7 @@ test('Undo restores the clipboard', async () => {
   await waitFor(() => expect(services.clipboard.text).toBe(COPIED_URL));
 });
 
-test('an undone address is not shortened again', async () => {
+test('an undone URL is not shortened again', async () => {
   const { services, getCreatedFields } = await renderAndUndo();
 
   await switchApps(services);
@@ -74,7 +82,7 @@ test('a failed Undo is reported', async () => {
 });
 
 test.each(['notes.txt', 'shop@example.com', 'hunter2', `See ${COPIED_URL}`, PRIVATE_URL])(
-  '%j never leaves the phone',
+  '%j is not sent to the server',
   async (text) => {
     const { api, services } = await renderShorten();
 
@@ -85,7 +93,7 @@ test.each(['notes.txt', 'shop@example.com', 'hunter2', `See ${COPIED_URL}`, PRIV
 );
 
 test.each([{ isShortUrl: true }, { hasBeenShortened: true }])(
-  'an address with the lookup result %j is skipped',
+  'a URL with the lookup result %j is skipped',
   async (fields) => {
     const { services, getCreatedFields } = await renderShorten({
       api: { 'POST /links/lookup': { ...NEW_URL_LOOKUP, ...fields } },
@@ -97,7 +105,7 @@ test.each([{ isShortUrl: true }, { hasBeenShortened: true }])(
   },
 );
 
-test('a private address waits in the field', async () => {
+test('a private URL fills the field and shows a notice', async () => {
   const { services } = await renderShorten();
 
   await copyInOtherApp(services, PRIVATE_URL);
@@ -106,7 +114,7 @@ test('a private address waits in the field', async () => {
   expect(screen.getByText(/looks private/)).toBeOnTheScreen();
 });
 
-test('the notice of a private address ends when the field is cleared', async () => {
+test('the notice of a private URL is removed when the field is cleared', async () => {
   const { user, services } = await renderShorten();
   await copyInOtherApp(services, PRIVATE_URL);
 
@@ -115,7 +123,7 @@ test('the notice of a private address ends when the field is cleared', async () 
   expect(screen.queryByText(/looks private/)).toBeNull();
 });
 
-test('a short link that only looks private is skipped', async () => {
+test('a short URL that matches the private URL heuristic is skipped', async () => {
   const { services } = await renderShorten();
 
   await copyInOtherApp(services, 'https://atajo.example/invite');
@@ -123,7 +131,7 @@ test('a short link that only looks private is skipped', async () => {
   expect(getUrlField()).toHaveDisplayValue('');
 });
 
-test.each([COPIED_URL, PRIVATE_URL])('%s leaves a draft and the clipboard alone', async (url) => {
+test.each([COPIED_URL, PRIVATE_URL])('%s is ignored while there is a draft', async (url) => {
   const { services } = await renderShorten();
   await fillField('Long link', 'example.org/dra');
 
@@ -154,7 +162,7 @@ test('the clipboard is not read with the setting off', async () => {
   expect(services.clipboard.readCount).toBe(0);
 });
 
-test('a clipboard without an address is not read, which would prompt on iOS', async () => {
+test('a clipboard without a URL is not read, which would prompt on iOS', async () => {
   const { services } = await renderShorten();
 
   await copyInOtherApp(services, 'shopping list');
@@ -171,7 +179,7 @@ test('a blocked clipboard shows no message', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('an address copied offline is shortened when the connection returns', async () => {
+test('a URL copied offline is shortened when the connection returns', async () => {
   const { api, services } = await renderShorten({ api: { 'POST /links/lookup': OFFLINE } });
   await copyInOtherApp(services, COPIED_URL);
   api.stub('POST /links/lookup', NEW_URL_LOOKUP);
@@ -181,7 +189,7 @@ test('an address copied offline is shortened when the connection returns', async
   expect(await screen.findByText('Shortened from clipboard')).toBeOnTheScreen();
 });
 
-test('the daily limit is explained', async () => {
+test('reaching the daily limit shows a notice', async () => {
   const { services } = await renderShorten({
     api: { 'POST /links': refuse(429, 'daily_limit_reached', { resetAt: Date.UTC(2031, 5) }) },
   });

@@ -11,7 +11,7 @@ function scanUrl(scannedUrl = SCANNED_URL) {
   return navigateTo(['Shorten', { scannedUrl }]);
 }
 
-test('a scanned address ignores the custom name and the public toggle', async () => {
+test('a scanned URL ignores the slug and the public toggle', async () => {
   const { user, getCreatedFields } = await renderShorten();
   await fillField('Custom name', 'promo2025');
   await user.press(screen.getByRole('switch', { name: 'Public post' }));
@@ -45,7 +45,7 @@ test("the member's own code opens its Link detail", async () => {
   expect(getCurrentRoute()).toEqual({ name: 'LinkDetail', params: { linkId: 7 } });
 });
 
-test('an address scanned offline waits in the field', async () => {
+test('a URL scanned offline fills the field', async () => {
   await renderShorten({ api: { 'POST /links/lookup': OFFLINE } });
 
   await scanUrl();

@@ -25,13 +25,13 @@ test.each(['MyLinks', 'Language'])('a share opens Shorten from %s', async (route
   expect(getUrlField()).toHaveDisplayValue(SHARED_URL);
 });
 
-test('shared text without an address says so', async () => {
+test('shared text without a URL shows a notice', async () => {
   await renderShorten({ fakeOptions: { sharedText: 'See you at 5' } });
 
   expect(screen.getByText(/no web address/)).toBeOnTheScreen();
 });
 
-test.each([SHARED_URL, 'See you at 5'])('sharing %j precedes the clipboard', async (text) => {
+test.each([SHARED_URL, 'See you at 5'])('sharing %j prevents a clipboard read', async (text) => {
   const { services } = await renderShorten();
 
   await switchApps(services, () => {
@@ -42,7 +42,7 @@ test.each([SHARED_URL, 'See you at 5'])('sharing %j precedes the clipboard', asy
   expect(services.clipboard.readCount).toBe(0);
 });
 
-test('the clipboard works again at the next return to the app', async () => {
+test('the clipboard is read again at the next foreground after a share', async () => {
   const { services } = await renderShorten({ fakeOptions: { sharedText: 'See you at 5' } });
 
   await copyInOtherApp(services, COPIED_URL);

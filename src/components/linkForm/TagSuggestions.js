@@ -1,16 +1,15 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTags } from '../../services/queries/links';
-import { formatTags, MAX_TITLE_LENGTH, parseTags } from '../../utils/linkForm';
+import { formatTags, parseTags } from '../../utils/linkForm';
 import { Chip } from '../Chip';
-import { FormField } from '../FormField';
 import { spacing } from '../theme/tokens';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-function TagSuggestions({ control }) {
+/** The member's most used tags. Each chip adds its tag to the `tags` field, or removes it. */
+export function TagSuggestions({ control }) {
   const { data: usedTags = [] } = useTags();
   const { field } = useController({ control, name: 'tags' });
   const tags = parseTags(field.value);
@@ -34,32 +33,6 @@ function TagSuggestions({ control }) {
         />
       ))}
     </View>
-  );
-}
-
-/** The title and the tags. `pageTitle` is what an empty title stands for, if it is known. */
-export function LabelFields({ control, pageTitle }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <FormField
-        control={control}
-        name="title"
-        label={t('links.title')}
-        placeholder={pageTitle ?? t('links.titlePlaceholder')}
-        maxLength={MAX_TITLE_LENGTH}
-        returnKeyType="done"
-      />
-      <FormField
-        control={control}
-        name="tags"
-        label={t('links.tags')}
-        placeholder={t('links.tagsPlaceholder')}
-        autoCapitalize="none"
-        returnKeyType="done"
-      />
-      <TagSuggestions control={control} />
-    </>
   );
 }
 
