@@ -111,18 +111,16 @@ export function createBilling({ productId }) {
       }
     },
 
-    /** @returns {Promise<Purchase | { status: 'cancelled' } | null>} Null when none is owned. */
+    /** @returns {Promise<Purchase | null>} Null when none is owned. */
     async restore() {
       await connect();
-      try {
-        // On iOS this asks for the Apple Account's password.
-        await restorePurchases();
-      } catch (error) {
-        if (error.code === ErrorCode.UserCancelled) {
-          return { status: 'cancelled' };
-        }
-        throw error;
+      const ownedPurchase = await findOwnedPurchase();
+      if (ownedPurchase) {
+        return ownedPurchase;
       }
+      // On iOS this asks for the Apple Account's password. A dismissed prompt rejects with the same
+      // error code as a failure.
+      await restorePurchases();
       return findOwnedPurchase();
     },
 
