@@ -33,12 +33,28 @@ test('recordError sends a redacted error', () => {
   expect(recordError.mock.lastCall[1].message).toBe(REDACTED_MESSAGE);
 });
 
-test('an uncaught error reaches Crashlytics redacted', () => {
+test('a fatal error reaches Crashlytics redacted', () => {
   createCrashReporter();
 
   globalHandler(ERROR, true);
 
   expect(crashlyticsHandler).toHaveBeenCalledWith(new Error(REDACTED_MESSAGE), true);
+});
+
+test('a non-fatal error is recorded', () => {
+  createCrashReporter();
+
+  globalHandler(ERROR, false);
+
+  expect(recordError.mock.lastCall[1].message).toBe(REDACTED_MESSAGE);
+});
+
+test('a non-fatal error does not reach the handler that terminates the app', () => {
+  createCrashReporter();
+
+  globalHandler(ERROR, false);
+
+  expect(crashlyticsHandler).not.toHaveBeenCalled();
 });
 
 test('an unhandled rejection in a release is recorded redacted', () => {
