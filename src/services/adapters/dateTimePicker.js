@@ -16,13 +16,14 @@ function InlinePicker({ value, minimumValue, locale, accessibilityLabel, onChang
   );
 }
 
-/** Resolves to the chosen date, or to null when the dialog is dismissed. */
+/** Resolves to the chosen date, or to null when the dialog is dismissed or cannot open. */
 function openDialog(options) {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       ...options,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

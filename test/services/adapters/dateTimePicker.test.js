@@ -53,13 +53,21 @@ if (Platform.OS === 'ios') {
   });
 
   test('dismissing a dialog changes nothing', async () => {
-    const props = { onChange: jest.fn(), onDismiss: jest.fn() };
-    render(createPicker(props));
+    const onChange = jest.fn();
+    render(createPicker({ onChange }));
 
     await act(async () => getOpenDialog().onDismiss());
 
-    expect(props.onChange).not.toHaveBeenCalled();
-    expect(props.onDismiss).toHaveBeenCalled();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test.each(['onDismiss', 'onError'])("the dialog's %s closes the picker", async (eventName) => {
+    const onDismiss = jest.fn();
+    render(createPicker({ onDismiss }));
+
+    await act(async () => getOpenDialog()[eventName]());
+
+    expect(onDismiss).toHaveBeenCalled();
   });
 
   test('a render does not reopen the dialog', () => {
