@@ -38,3 +38,7 @@ export async function requestPasswordReset(apiClient, request) {
 export async function resetPassword(apiClient, request) {
   return (await apiClient.post('/auth/password-reset/confirm', request)).data;
 }
+
+export async function revokeSession(apiClient) {
+  await apiClient.post('/auth/logout');
+}

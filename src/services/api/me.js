@@ -9,7 +9,3 @@ export async function getMe(apiClient, signal) {
 export async function updateLocale(apiClient, locale) {
   return (await apiClient.patch('/me', { locale })).data;
 }
-
-export async function revokeSession(apiClient) {
-  await apiClient.post('/auth/logout');
-}

@@ -1,17 +1,14 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
 import { createContext, useContext, useEffect, useState } from 'react';
 
-import { createConnectivityMonitor } from '../api/connectivity';
+import { createConnectivityMonitor, useIsOnline } from '../api/connectivity';
 import { createApiClient } from '../api/createApiClient';
 import { getMe } from '../api/me';
-import { createPersistOptions } from '../persistence/savedQueries';
+import { revokePendingToken } from '../persistence/tokenRevocation';
 import { createQueryClient } from '../queries/createQueryClient';
 import { useServices } from './ServicesProvider';
 import { useSession } from './SessionProvider';
+import { useSavedQueries } from './useSavedQueries';
 
 const ApiClientContext = createContext(null);
 
@@ -33,37 +30,15 @@ function createClients({ config, network, crashReporter }, { token, clearSession
   return { apiClient, connectivity, queryClient: createQueryClient() };
 }
 
-/** Restores the saved queries of `userId` and saves their changes. Returns true once restored. */
-function useSavedQueries(queryClient, userId) {
-  const { storage, crashReporter } = useServices();
-  const [isRestored, setIsRestored] = useState(!userId);
-
+/** Attempts a pending revocation at launch, at sign-in, at sign-out and on reconnecting. */
+function useTokenRevocation() {
+  const services = useServices();
+  const isOnline = useIsOnline();
   useEffect(() => {
-    if (!userId) {
-      return undefined;
+    if (isOnline) {
+      revokePendingToken(services).catch(services.crashReporter.recordError);
     }
-    let isActive = true;
-    let unsubscribe;
-    const guardedStorage = {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
-      // Writes are throttled, and one that is due after sign-out must not restore the cache.
-      setItem: (key, value) => isActive && storage.setItem(key, value),
-    };
-    const options = { queryClient, ...createPersistOptions(guardedStorage, userId) };
-    persistQueryClientRestore(options)
-      .catch(crashReporter.recordError)
-      .then(() => {
-        unsubscribe = isActive ? persistQueryClientSubscribe(options) : undefined;
-        setIsRestored(true);
-      });
-    return () => {
-      isActive = false;
-      unsubscribe?.();
-    };
-  }, [queryClient, userId, storage, crashReporter]);
-
-  return isRestored;
+  }, [isOnline, services]);
 }
 
 function SessionApiProvider({ children }) {
@@ -73,6 +48,7 @@ function SessionApiProvider({ children }) {
     createClients(services, session),
   );
   const isRestored = useSavedQueries(queryClient, session.user?.id);
+  useTokenRevocation();
 
   // Any reply, a guest's 401 included, reaches the monitor through the client's callbacks.
   useEffect(

@@ -2,8 +2,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMe, revokeSession, updateLocale } from '../api/me';
+import { getMe, updateLocale } from '../api/me';
+import { scheduleTokenRevocation } from '../persistence/tokenRevocation';
 import { useApiClient } from '../providers/ApiProvider';
+import { useServices } from '../providers/ServicesProvider';
 import { useSession } from '../providers/SessionProvider';
 
 export const ME_KEY = ['me'];
@@ -51,13 +53,12 @@ export function useUserSync() {
   }, [isLocaleStale, language, saveLocale, dataUpdatedAt]);
 }
 
-/** Returns a function that signs out at once, and revokes the token if the server is reachable. */
+/** Returns a function that signs out, also offline. `ApiProvider` then revokes the token. */
 export function useSignOut() {
-  const apiClient = useApiClient();
-  const { clearSession } = useSession();
-  const { mutate: revokeToken } = useMutation({ mutationFn: () => revokeSession(apiClient) });
-  return function signOut() {
-    revokeToken();
-    return clearSession();
+  const { secureStorage, crashReporter } = useServices();
+  const { token, clearSession } = useSession();
+  return async function signOut() {
+    await scheduleTokenRevocation(secureStorage, token).catch(crashReporter.recordError);
+    clearSession();
   };
 }
