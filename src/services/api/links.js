@@ -40,6 +40,6 @@ export async function lookUpUrl(apiClient, url) {
 }
 
 /** @returns {Promise<Schemas['TagResponse'][]>} */
-export async function listTags(apiClient) {
-  return (await apiClient.get('/tags')).data.items;
+export async function listTags(apiClient, signal) {
+  return (await apiClient.get('/tags', { signal })).data.items;
 }

@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
-import { takeFirstPages } from '../queries/paging';
+import { MAX_REFETCH_PAGE_COUNT, takeFirstPages } from '../queries/paging';
 
 const STORAGE_KEY = 'savedQueries';
 /** Increase this when the shape of a saved query changes; older caches are then discarded. */
@@ -8,7 +8,8 @@ const CACHE_VERSION = 1;
 // Android cannot read back an AsyncStorage value over 2 MB, and a character can take three bytes.
 const MAX_SERIALIZED_LENGTH = 600_000;
 
-export const SAVED_PAGE_COUNT = 5;
+// A restored list with more pages would not be refetched automatically.
+export const SAVED_PAGE_COUNT = MAX_REFETCH_PAGE_COUNT;
 
 /** Spread into a query's options to keep its data on the device. */
 export const SAVED_QUERY = { meta: { isSaved: true }, gcTime: Infinity };

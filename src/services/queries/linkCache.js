@@ -16,7 +16,7 @@ function updateLists(queryClient, queryKey, updateItems) {
         ...page,
         items: updateItems(page.items, pageIndex),
       }));
-      // The rest of the list is as old as it was.
+      // Keeps `dataUpdatedAt`, since the other items were not refetched.
       queryClient.setQueryData(query.queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
     }
   }

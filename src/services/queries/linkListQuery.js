@@ -1,14 +1,9 @@
 import { listLinks } from '../api/links';
-import { SAVED_PAGE_COUNT, SAVED_QUERY } from '../persistence/savedQueries';
+import { SAVED_QUERY } from '../persistence/savedQueries';
 import { DEFAULT_LINK_FILTERS, linkKeys } from './linkCache';
 import { CURSOR_PAGING } from './paging';
 
 const PAGE_SIZE = 100;
-
-/** A refetch reloads every loaded page in turn, which is too slow to do unasked for a long list. */
-export function canRefetchAutomatically(query) {
-  return (query.state.data?.pages.length ?? 0) <= SAVED_PAGE_COUNT;
-}
 
 /** The options of the infinite query for `filters`. Only the unfiltered list is saved. */
 export function buildLinkListQuery(apiClient, filters) {
@@ -21,6 +16,5 @@ export function buildLinkListQuery(apiClient, filters) {
     queryKey: linkKeys.list(filters),
     queryFn: ({ pageParam, signal }) =>
       listLinks(apiClient, { ...params, cursor: pageParam }, signal),
-    refetchOnWindowFocus: canRefetchAutomatically,
   };
 }

@@ -16,7 +16,9 @@ import {
   removeListedLink,
   replaceListedLink,
 } from './linkCache';
-import { buildLinkListQuery, canRefetchAutomatically } from './linkListQuery';
+import { buildLinkListQuery } from './linkListQuery';
+import { canRefetchAutomatically } from './paging';
+import { useApiMutation } from './useApiMutation';
 
 const PREVIEW_POLL_STEP_MS = 1000;
 const MAX_PREVIEW_POLL_INTERVAL_MS = 15_000;
@@ -55,7 +57,7 @@ export function useLink(linkId, options) {
 /** Keeps a listed `link` up to date until its title and thumbnail have arrived. */
 export function usePreviewPolling(link) {
   const { id, isPreviewPending } = link;
-  // A null ID keeps the many finished cards from adding a query each.
+  // Links without a pending preview share one disabled query, with a null ID.
   useLink(isPreviewPending ? id : null, {
     enabled: isPreviewPending,
     initialData: isPreviewPending ? link : undefined,
@@ -67,7 +69,11 @@ export function usePreviewPolling(link) {
 
 export function useTags() {
   const apiClient = useApiClient();
-  return useQuery({ ...SAVED_QUERY, queryKey: linkKeys.tags, queryFn: () => listTags(apiClient) });
+  return useQuery({
+    ...SAVED_QUERY,
+    queryKey: linkKeys.tags,
+    queryFn: ({ signal }) => listTags(apiClient, signal),
+  });
 }
 
 /** Reloads the lists and tags, whose order and membership only the server knows. */
@@ -124,6 +130,5 @@ export function useDeleteLink() {
 
 /** `mutate` takes a URL, and `data` is `{isShortUrl, hasBeenShortened, link}`. */
 export function useLookUpUrl() {
-  const apiClient = useApiClient();
-  return useMutation({ mutationFn: (url) => lookUpUrl(apiClient, url) });
+  return useApiMutation(lookUpUrl);
 }

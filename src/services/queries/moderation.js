@@ -4,13 +4,13 @@ import { blockUser, listBlocks, sendReport, unblockUser } from '../api/moderatio
 import { useApiClient } from '../providers/ApiProvider';
 import { CURSOR_PAGING } from './paging';
 import { postKeys } from './posts';
+import { useApiMutation } from './useApiMutation';
 
 const BLOCKS_KEY = ['blocks'];
 
 /** `subject` is `{postId, username}`, and `mutate` takes `{reason, comment}`. */
 export function useSendReport(subject) {
-  const apiClient = useApiClient();
-  return useMutation({ mutationFn: (report) => sendReport(apiClient, subject, report) });
+  return useApiMutation((apiClient, report) => sendReport(apiClient, subject, report));
 }
 
 function selectBlocks({ pages }) {

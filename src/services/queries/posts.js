@@ -2,8 +2,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 
 import { getPost, getProfile, listPosts } from '../api/posts';
 import { useApiClient } from '../providers/ApiProvider';
-import { canRefetchAutomatically } from './linkListQuery';
-import { CURSOR_PAGING, flattenPages } from './paging';
+import { canRefetchAutomatically, CURSOR_PAGING, flattenPages } from './paging';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 export const postKeys = {
@@ -16,11 +15,7 @@ export const postKeys = {
 function usePostList(options) {
   const { queryKey } = options;
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGING,
-    refetchOnWindowFocus: canRefetchAutomatically,
-    ...options,
-  });
+  const query = useInfiniteQuery({ ...CURSOR_PAGING, ...options });
   // The member may have published, edited or deleted a link on another screen.
   useRefetchOnFocus((refetchOptions) =>
     queryClient.refetchQueries({ queryKey, predicate: canRefetchAutomatically }, refetchOptions),
