@@ -1,21 +1,18 @@
 import { object, string } from 'yup';
 
+import { countCodePoints } from './text';
+
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_MESSAGE_LENGTH = 5000;
 
-/** Counts code points, as the server does. */
-function countCharacters(text) {
-  return [...text].length;
-}
-
-// The server has the full rules. This one catches a slip before it costs a sign-in attempt.
+// The server has the full rules. This one rejects a typo before it counts against the rate limit.
 const email = string()
   .trim()
   .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'errors.email_invalid');
 
 const password = string().test('length', 'errors.password_length', (text) => {
-  const length = countCharacters(text);
+  const length = countCodePoints(text);
   return length >= MIN_PASSWORD_LENGTH && length <= MAX_PASSWORD_LENGTH;
 });
 
@@ -56,6 +53,6 @@ export const supportSchema = object({
     .test(
       'length',
       'account.support.messageTooLong',
-      (text) => countCharacters(text) <= MAX_MESSAGE_LENGTH,
+      (text) => countCodePoints(text) <= MAX_MESSAGE_LENGTH,
     ),
 });

@@ -1,15 +1,8 @@
 import COUNTRY_NAMES from './countryNames.json';
+import { normalizeSearchText } from './text';
 
 function getNames(language) {
   return COUNTRY_NAMES[language] ?? COUNTRY_NAMES.en;
-}
-
-function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 }
 
 /** Returns the first country in language tags such as `es-EC`, or undefined. */
@@ -27,7 +20,7 @@ export function getCountryName(code, language) {
  * accents, and also matches the English name.
  */
 export function listCountries(language, search = '') {
-  const searchText = normalizeSearchText(search);
+  const searchText = normalizeSearchText(search.trim());
   const isMatch = (name) => normalizeSearchText(name).includes(searchText);
   return Object.entries(getNames(language))
     .filter(([code, name]) => isMatch(name) || isMatch(COUNTRY_NAMES.en[code]))

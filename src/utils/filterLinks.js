@@ -1,23 +1,20 @@
-const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+import { normalizeSearchText } from './text';
 
-function foldText(text) {
-  return text.normalize('NFD').replace(ACCENT_PATTERN, '').toLowerCase();
-}
-
-function matchesSearch(link, foldedSearch) {
+function matchesSearch(link, searchText) {
   const isPartOfField = [link.title ?? '', link.slug, link.longUrl].some((field) =>
-    foldText(field).includes(foldedSearch),
+    normalizeSearchText(field).includes(searchText),
   );
   // Every short URL contains the host, so only a search with a slug is compared with it.
-  const isShortUrl = foldedSearch.includes('/') && foldText(link.shortUrl).endsWith(foldedSearch);
+  const isShortUrl =
+    searchText.includes('/') && normalizeSearchText(link.shortUrl).endsWith(searchText);
   return isPartOfField || isShortUrl;
 }
 
 /** Applies the filters of `GET /links` to saved `links`, which are ordered newest first. */
 export function filterLinks(links, { search, tag, sort }) {
-  const foldedSearch = foldText(search);
+  const searchText = normalizeSearchText(search);
   const matches = links.filter(
-    (link) => (!tag || link.tags.includes(tag)) && matchesSearch(link, foldedSearch),
+    (link) => (!tag || link.tags.includes(tag)) && matchesSearch(link, searchText),
   );
   return sort === 'clicks'
     ? matches.sort((first, second) => second.clicks - first.clicks)

@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 
+import { countCodePoints } from './text';
 import { getUrlErrorCode } from './webAddresses';
 
 export const MAX_TITLE_LENGTH = 200;
@@ -30,7 +31,9 @@ export function formatTags(tags) {
 
 function areTagsValid(text) {
   const tags = parseTags(text);
-  return tags.length <= MAX_TAG_COUNT && tags.every((tag) => [...tag].length <= MAX_TAG_LENGTH);
+  return (
+    tags.length <= MAX_TAG_COUNT && tags.every((tag) => countCodePoints(tag) <= MAX_TAG_LENGTH)
+  );
 }
 
 const urlSchema = string()

@@ -1,5 +1,5 @@
-// The server normalizes addresses and has the last word. These checks give feedback before a
-// request, and decide which text may leave the phone at all.
+// The server's normalization and validation are authoritative. These checks give feedback before a
+// request, and decide which clipboard, scanned or shared text may be sent to the server.
 
 export const MAX_URL_LENGTH = 2048;
 
@@ -12,7 +12,7 @@ const EMBEDDED_URL_PATTERN = /(?:https?:\/\/|\bwww\.)[^\s<>"“”«»「」（�
 const SENTENCE_PUNCTUATION = ".,;:!?'’…*،؛؟।";
 const OPENING_BRACKETS = { ')': '(', ']': '[', '}': '{' };
 
-/** Splits `text` without judging it. `resource` is the path, query and fragment. */
+/** Splits `text` without validating it. `resource` is the path, query and fragment. */
 export function splitUrl(text) {
   const [, scheme = '', authority, resource] = URL_PATTERN.exec(text.trim());
   const host = authority.slice(authority.lastIndexOf('@') + 1).replace(/:\d*$/, '');

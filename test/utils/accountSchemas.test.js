@@ -53,7 +53,7 @@ test.each([
   expect(codeSchema.isValidSync({ code })).toBe(expected);
 });
 
-test('a username loses its spaces, at sign and capitals', () => {
+test('a username is trimmed, lowercased and stripped of a leading @', () => {
   expect(usernameSchema.validateSync({ username: ' @Cafe_2 ' })).toEqual({ username: 'cafe_2' });
 });
 

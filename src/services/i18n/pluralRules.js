@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, and without it i18next applies English rules to every language.
+// `polyfill-force` skips the feature detection, which negotiates among 200 locales at each launch.
 import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/de.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';

@@ -8,6 +8,8 @@ const DEFAULT_SETTINGS = {
   lastClipboardUrl: null,
   /** A key of LANGUAGES, or null for the device's language. */
   language: null,
+  /** The ID of the domain of new links, or null for the default domain. */
+  selectedDomainId: null,
 };
 
 export async function loadSettings(storage) {

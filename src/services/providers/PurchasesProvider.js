@@ -34,7 +34,7 @@ function MemberPurchasesProvider({ user, children }) {
     setStatus(nextStatus);
   }
 
-  /** Never verifies a finished purchase unasked: that would take it from another account. */
+  /** Skips finished purchases: verifying one would transfer it from another account. */
   function resumePurchase() {
     billing
       .getUnfinishedPurchases()

@@ -20,7 +20,7 @@ export function useRemoveAdsProduct() {
 /**
  * Returns a function that has the server verify a purchase, and only then finishes it with the
  * store. It resolves to 'verified', to a value of STATUS_BY_ERROR_CODE, or to 'unverified' when
- * the server gave no verdict.
+ * the server neither accepted nor rejected the purchase.
  */
 export function useCompletePurchase() {
   const apiClient = useApiClient();
