@@ -1,8 +1,8 @@
-// The slug and scheme match the root's, so that a development build opens this project.
+// Expo derives a development build's launch link from the slug, so it must match the root's.
 module.exports = {
   name: 'Atajo',
   slug: 'atajo',
-  scheme: 'atajo',
+  scheme: 'atajo-dev',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
 };

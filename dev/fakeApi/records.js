@@ -1,10 +1,10 @@
-// Records in the shapes of server/openapi.json. The fake applies none of the server's rules.
+// Records in the shapes of server/openapi.json, for the fake API and the test factories.
 const { randomUUID } = require('node:crypto');
 
 const DOMAIN = 'atajo.example';
 const DAY_MS = 86_400_000;
 
-function createUser() {
+function createUser(fields) {
   return {
     id: randomUUID(),
     email: 'hello@cafeandino.example',
@@ -16,14 +16,14 @@ function createUser() {
     createdAt: Date.now(),
     deletionRequestedAt: null,
     defaultDomain: DOMAIN,
+    ...fields,
   };
 }
 
-function createLink(id, ownerId, fields) {
-  const slug = fields.slug || `link${id}`;
+function createLink(fields) {
+  const domain = fields.domain ?? DOMAIN;
+  const slug = fields.slug ?? `link${fields.id}`;
   return {
-    id,
-    ownerId,
     title: null,
     isCustomTitle: false,
     previewImageUrl: null,
@@ -41,9 +41,9 @@ function createLink(id, ownerId, fields) {
     createdAt: Date.now(),
     updatedAt: Date.now(),
     ...fields,
-    domain: DOMAIN,
+    domain,
     slug,
-    shortUrl: `https://${DOMAIN}/${slug}`,
+    shortUrl: fields.shortUrl ?? `https://${domain}/${slug}`,
   };
 }
 
@@ -53,9 +53,8 @@ function createPost(link, username) {
   return { ...fields, username, publishedAt: createdAt };
 }
 
-function createDomain(id, hostname) {
+function createDomain({ hostname, ...fields }) {
   return {
-    id,
     hostname,
     displayHostname: hostname,
     status: 'pending',
@@ -67,7 +66,24 @@ function createDomain(id, hostname) {
     isRouted: false,
     hasWebsite: false,
     suggestedHostname: null,
+    ...fields,
   };
+}
+
+function createBusinessRequest(fields) {
+  return {
+    taxId: null,
+    legalName: null,
+    address: null,
+    status: 'new',
+    invoiceNumber: null,
+    createdAt: Date.now(),
+    ...fields,
+  };
+}
+
+function createTicket(fields) {
+  return { status: 'open', createdAt: Date.now(), ...fields };
 }
 
 function createEmptyStatistics(range) {
@@ -90,4 +106,12 @@ function createEmptyStatistics(range) {
   };
 }
 
-module.exports = { createDomain, createEmptyStatistics, createLink, createPost, createUser };
+module.exports = {
+  createBusinessRequest,
+  createDomain,
+  createEmptyStatistics,
+  createLink,
+  createPost,
+  createTicket,
+  createUser,
+};

@@ -1,16 +1,29 @@
 const {
+  createBusinessRequest,
   createDomain,
   createEmptyStatistics,
   createLink,
   createPost,
+  createTicket,
   createUser,
 } = require('./records');
+const { createErrorReply, createPageReply, createReply } = require('./replies');
 
-const reply = (body, status = 200) => ({ status, body });
-const replyWithPage = (items) => reply({ items, nextCursor: null });
-const replyWithError = (status, code, details = {}) =>
-  reply({ code, message: `The fake API refused the request with ${code}.`, details }, status);
-const NO_CONTENT = reply(undefined, 204);
+const NOT_FOUND = createErrorReply(404, 'not_found');
+const NO_CONTENT = createReply(undefined, 204);
+
+function insertRecord(table, record) {
+  table.set(record.id, record);
+  return createReply(record, 201);
+}
+
+function readRecord(table, id) {
+  return table.has(id) ? createReply(table.get(id)) : NOT_FOUND;
+}
+
+function updateRecord(table, id, fields) {
+  return table.has(id) ? createReply(Object.assign(table.get(id), fields)) : NOT_FOUND;
+}
 
 /** Returns handlers by "METHOD /openapi/path". Each takes `{ id, query, body }`. */
 function createRoutes() {
@@ -25,63 +38,61 @@ function createRoutes() {
     listLinks()
       .filter((link) => link.isPublic)
       .map((link) => createPost(link, user.username));
-  const signIn = (status) => reply({ token: 'fake-token', user }, status);
-  const updateUser = (fields) => reply(Object.assign(user, fields));
-  const insert = (table, record) => reply(table.set(record.id, record).get(record.id), 201);
-  const update = (table, id, fields) =>
-    table.has(id) ? reply(Object.assign(table.get(id), fields)) : replyWithError(404, 'not_found');
-  const createMessage = (fields) => ({ id: ++lastId, createdAt: Date.now(), ...fields });
+  const signIn = (status) => createReply({ token: 'fake-token', user }, status);
+  const updateUser = (fields) => createReply(Object.assign(user, fields));
 
   return {
     'POST /auth/signup': () => signIn(201),
     'POST /auth/login': () => signIn(200),
     'POST /auth/platform': () => signIn(200),
     'POST /auth/logout': () => NO_CONTENT,
-    'GET /me': () => reply(user),
+    'GET /me': () => createReply(user),
     'PATCH /me': ({ body }) => updateUser(body),
     'PUT /me/username': ({ body }) => updateUser(body),
     'POST /me/deletion': () => NO_CONTENT,
     'POST /purchases/verify': () => updateUser({ adFree: true }),
 
-    'POST /links': ({ body }) => insert(links, createLink(++lastId, user.id, body)),
+    'POST /links': ({ body }) =>
+      insertRecord(links, createLink({ ...body, id: ++lastId, ownerId: user.id })),
     'GET /links': ({ query }) =>
-      replyWithPage(listLinks().filter((link) => link.longUrl.includes(query.get('search') ?? ''))),
+      createPageReply(
+        listLinks().filter((link) => link.longUrl.includes(query.get('search') ?? '')),
+      ),
     'POST /links/lookup': ({ body }) => {
       const link = listLinks().find((each) => [each.longUrl, each.shortUrl].includes(body.url));
       const isShortUrl = link?.shortUrl === body.url;
-      return reply({ isShortUrl, hasBeenShortened: Boolean(link), link: link ?? null });
+      return createReply({ isShortUrl, hasBeenShortened: Boolean(link), link: link ?? null });
     },
-    'GET /links/{link_id}': ({ id }) => update(links, id, {}),
-    'PATCH /links/{link_id}': ({ id, body }) => update(links, id, body),
-    'DELETE /links/{link_id}': ({ id }) =>
-      links.delete(id) ? NO_CONTENT : replyWithError(404, 'not_found'),
-    'GET /links/{link_id}/stats': ({ query }) => reply(createEmptyStatistics(query.get('range'))),
-    'GET /tags': () => replyWithPage([]),
+    'GET /links/{link_id}': ({ id }) => readRecord(links, id),
+    'PATCH /links/{link_id}': ({ id, body }) => updateRecord(links, id, body),
+    'DELETE /links/{link_id}': ({ id }) => (links.delete(id) ? NO_CONTENT : NOT_FOUND),
+    'GET /links/{link_id}/stats': ({ query }) =>
+      createReply(createEmptyStatistics(query.get('range'))),
+    'GET /tags': () => createPageReply([]),
 
-    'GET /explore': () => replyWithPage(listPosts()),
+    'GET /explore': () => createPageReply(listPosts()),
     'GET /users/{username}': () =>
-      reply({ username: user.username, isBlocked: false, items: listPosts(), nextCursor: null }),
+      createReply({
+        username: user.username,
+        isBlocked: false,
+        items: listPosts(),
+        nextCursor: null,
+      }),
 
-    'GET /domains': () => replyWithPage([...domains.values()]),
-    'POST /domains': ({ body }) => insert(domains, createDomain(++lastId, body.hostname)),
+    'GET /domains': () => createPageReply([...domains.values()]),
+    'POST /domains': ({ body }) =>
+      insertRecord(domains, createDomain({ id: ++lastId, hostname: body.hostname })),
     'POST /domains/{domain_id}/verify': ({ id }) =>
-      update(domains, id, { status: 'verified', verifiedAt: Date.now(), isRouted: true }),
+      updateRecord(domains, id, { status: 'verified', verifiedAt: Date.now(), isRouted: true }),
 
-    'GET /business-requests': () => replyWithPage(businessRequests),
+    'GET /business-requests': () => createPageReply(businessRequests),
     'POST /business-requests': ({ body }) => {
-      const { country, message, taxId = null } = body;
-      const request = createMessage({
-        country,
-        message,
-        taxId,
-        status: 'new',
-        invoiceNumber: null,
-      });
+      const request = createBusinessRequest({ ...body, id: ++lastId });
       businessRequests.unshift(request);
-      return reply(request, 201);
+      return createReply(request, 201);
     },
-    'POST /support': ({ body }) => reply(createMessage({ ...body, status: 'open' }), 201),
+    'POST /support': ({ body }) => createReply(createTicket({ ...body, id: ++lastId }), 201),
   };
 }
 
-module.exports = { createRoutes, reply, replyWithError };
+module.exports = { createRoutes };

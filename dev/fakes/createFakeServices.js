@@ -1,26 +1,24 @@
 import { createFakeAds } from './fakeAds';
+import { createFakeAppControl } from './fakeAppControl';
+import { createFakeAppState } from './fakeAppState';
+import { createFakeBackgroundTask } from './fakeBackgroundTask';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeBrowser } from './fakeBrowser';
 import { createFakeCamera } from './fakeCamera';
+import { createFakeClipboard } from './fakeClipboard';
+import { createFakeCrashReporter } from './fakeCrashReporter';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
-import { createFakeDocuments, createFakeImageCapture, createFakePhotos } from './fakeMedia';
+import { createFakeDocuments } from './fakeDocuments';
+import { createFakeHaptics } from './fakeHaptics';
+import { createFakeImageCapture } from './fakeImageCapture';
+import { createFakeLocalization } from './fakeLocalization';
+import { createFakeNetwork } from './fakeNetwork';
+import { createFakePhotos } from './fakePhotos';
 import { createFakePlatformSignIn } from './fakePlatformSignIn';
-import {
-  createFakeBrowser,
-  createFakeClipboard,
-  createFakeShareIntake,
-  createFakeSharing,
-} from './fakeSharing';
+import { createFakeRandom } from './fakeRandom';
+import { createFakeShareIntake } from './fakeShareIntake';
+import { createFakeSharing } from './fakeSharing';
 import { createFakeStorage } from './fakeStorage';
-import {
-  createFakeAppControl,
-  createFakeAppState,
-  createFakeBackgroundTask,
-  createFakeCrashReporter,
-  createFakeHaptics,
-  createFakeLocalization,
-  createFakeNetwork,
-  createFakeRandom,
-} from './fakeSystem';
 
 /** In-memory versions of all services. Each fake reads its initial state from `options`. */
 export function createFakeServices(options = {}) {

@@ -1,5 +1,5 @@
 import { createEmitter } from './createEmitter';
-import { createFakeRandom } from './fakeSystem';
+import { createFakeRandom } from './fakeRandom';
 
 const PRODUCT = { productId: 'remove_ads', displayPrice: '$2.99' };
 
@@ -43,8 +43,7 @@ export function createFakeBilling({
       }
       return billing.ownedPurchase ?? completePayment();
     },
-    restore: async () =>
-      billing.outcome === 'cancelled' ? { status: 'cancelled' } : billing.ownedPurchase,
+    restore: async () => billing.ownedPurchase,
     getUnfinishedPurchases: async () =>
       billing.ownedPurchase && !billing.isFinished ? [billing.ownedPurchase] : [],
     async finishPurchase() {

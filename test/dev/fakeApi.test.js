@@ -64,6 +64,13 @@ test.each([401, 409, 422, 429, 503])('refusal switch answers a write with %i', a
   const response = await client.post('/api/links', LINK);
 
   expect(response.status).toBe(status);
+});
+
+test('a refusal has the error body that openapi.json declares', async () => {
+  await client.put('/switches', { refusalStatus: 429 });
+
+  const response = await client.post('/api/links', LINK);
+
   expect(findSchemaErrors('POST /links', '4XX', response.data)).toEqual([]);
 });
 
@@ -73,7 +80,7 @@ test('offline switch drops the connection', async () => {
   await expect(client.get('/api/links')).rejects.toMatchObject({ code: 'ECONNRESET' });
 });
 
-test('delay switch outlasts a shorter client timeout', async () => {
+test('delay switch exceeds a shorter client timeout', async () => {
   await client.put('/switches', { delayMs: 1000 });
 
   const request = client.get('/api/links', { timeout: 50 });

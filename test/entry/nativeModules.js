@@ -77,7 +77,11 @@ function installExpoModules() {
       setValueWithKeyAsync: async (value, key) => secrets.set(key, value),
     },
     ExpoSharing: { getSharedPayloads: () => [] },
-    ExpoTaskManager: { EVENT_NAME: 'executeTask', isTaskRegisteredAsync: async () => false },
+    ExpoTaskManager: {
+      EVENT_NAME: 'executeTask',
+      isTaskRegisteredAsync: async () => false,
+      removeListeners: () => {},
+    },
   });
 }
 

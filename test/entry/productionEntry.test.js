@@ -18,6 +18,9 @@ jest.mock('expo-constants', () => {
   return { ...constants, __esModule: true, default: { expoConfig } };
 });
 
+// jest-expo defines Expo Go's native module, which a release lacks.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 let RootComponent;
 let services;
 

@@ -39,14 +39,22 @@ test('the task sends nothing for a guest', async () => {
   expect(api.getRequests('GET /links')).toEqual([]);
 });
 
-test.each([
-  ['a missing network', OFFLINE, 0],
-  ['an ended session', refuse(401, 'unauthorized'), 0],
+describe.each([
+  ['a network error', OFFLINE, 0],
+  ['a revoked session', refuse(401, 'unauthorized'), 0],
   ['a server error', refuse(500, 'internal_error'), 1],
-])('the task fails on %s', async (_description, linksReply, expectedReportCount) => {
-  const { services } = await startHeadless({ linksReply });
+])('after %s', (_description, linksReply, expectedReportCount) => {
+  test('the task rejects', async () => {
+    const { services } = await startHeadless({ linksReply });
 
-  await expect(services.backgroundTask.runTask()).rejects.toThrow();
+    await expect(services.backgroundTask.runTask()).rejects.toThrow();
+  });
 
-  expect(services.crashReporter.errors).toHaveLength(expectedReportCount);
+  test(`the task records ${expectedReportCount} errors`, async () => {
+    const { services } = await startHeadless({ linksReply });
+
+    await services.backgroundTask.runTask().catch(() => {});
+
+    expect(services.crashReporter.errors).toHaveLength(expectedReportCount);
+  });
 });

@@ -1,19 +1,12 @@
-export function buildDomain({ hostname = 'go.example.com', ...overrides } = {}) {
-  return {
+import { createDomain } from '../../dev/fakeApi/records';
+
+export function buildDomain(overrides) {
+  return createDomain({
     id: 1,
-    hostname,
-    displayHostname: hostname,
-    status: 'pending',
-    verifyRecordName: `_shortlink-verify.${hostname}`,
+    hostname: 'go.example.com',
     verifyToken: '9f3c1a7be2d84c60a51f77d2',
-    verifiedAt: null,
-    checkFailure: null,
-    routingTarget: 'atajo.example',
-    isRouted: false,
-    hasWebsite: false,
-    suggestedHostname: null,
     ...overrides,
-  };
+  });
 }
 
 export function buildVerifiedDomain(overrides) {

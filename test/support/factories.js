@@ -1,45 +1,24 @@
+import { createLink, createUser } from '../../dev/fakeApi/records';
+
 export function buildUser(overrides) {
-  return {
+  return createUser({
     id: '7d9c1c1e-4f0b-4c57-9a53-0c3f6f1f2a10',
-    email: 'hello@cafeandino.example',
-    isEmailVerified: true,
-    hasPassword: true,
-    username: 'cafe_andino',
-    locale: 'en',
-    adFree: false,
     createdAt: Date.UTC(2025, 0, 15, 12),
-    deletionRequestedAt: null,
-    defaultDomain: 'atajo.example',
     ...overrides,
-  };
+  });
 }
 
-export function buildLink({ domain = 'atajo.example', slug = 'menu', ...overrides } = {}) {
-  return {
+export function buildLink(overrides) {
+  return createLink({
     id: 1,
     ownerId: buildUser().id,
-    domain,
-    slug,
-    shortUrl: `https://${domain}/${slug}`,
     longUrl: 'https://cafeandino.example/menus/autumn',
     title: 'Autumn menu',
-    isCustomTitle: false,
-    previewImageUrl: null,
-    isPreviewPending: false,
-    isPublic: false,
-    isCustomSlug: true,
-    clicks: 0,
-    status: 'active',
-    unavailableReason: null,
-    isPaused: false,
-    expiresAt: null,
-    fallbackUrl: null,
-    tags: [],
-    isBroken: false,
     createdAt: Date.UTC(2025, 2, 10, 12),
     updatedAt: Date.UTC(2025, 2, 10, 12),
     ...overrides,
-  };
+    slug: overrides?.slug ?? 'menu',
+  });
 }
 
 /** Returns links with the IDs from `firstId` up, titled "Link 1", "Link 2" and so on. */

@@ -43,8 +43,13 @@ test('creating the adapter starts nothing', () => {
   expect(mobileAds().initialize).not.toHaveBeenCalled();
 });
 
+test('initialize resolves to true with consent', async () => {
+  expect(await ads.initialize()).toBe(true);
+});
+
 test('initialize starts the SDK once', async () => {
-  expect(await Promise.all([ads.initialize(), ads.initialize()])).toEqual([true, true]);
+  await Promise.all([ads.initialize(), ads.initialize()]);
+
   expect(mobileAds().initialize).toHaveBeenCalledTimes(1);
 });
 

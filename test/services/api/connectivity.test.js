@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { createFakeNetwork } from '../../../dev/fakes/fakeSystem';
+import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
 import {
   createConnectivityMonitor,
   PROBE_INTERVAL_MS,

@@ -80,7 +80,7 @@ test('does not save an unmarked query', async () => {
 test('discards the links of another account', async () => {
   const storage = await saveQueries(await createLoadedClient(buildPages(1)));
 
-  expect(await restoreLinks(storage, 'stranger')).toBeUndefined();
+  expect(await restoreLinks(storage, 'other-user')).toBeUndefined();
 });
 
 test('discards the links of another cache version', async () => {

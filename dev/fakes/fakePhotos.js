@@ -1,6 +1,3 @@
-const ONE_PIXEL_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGP4DwABAQEAsTj2FAAAAABJRU5ErkJggg==';
-
 export function createFakePhotos({ canSavePhotos = true } = {}) {
   const photos = {
     canSave: canSavePhotos,
@@ -16,13 +13,4 @@ export function createFakePhotos({ canSavePhotos = true } = {}) {
     pickImage: async () => photos.nextImage,
   };
   return photos;
-}
-
-export function createFakeImageCapture() {
-  return { capturePng: async () => ONE_PIXEL_PNG };
-}
-
-export function createFakeDocuments() {
-  const documents = { nextFile: null, pickCsvFile: async () => documents.nextFile };
-  return documents;
 }

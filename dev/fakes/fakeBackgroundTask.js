@@ -1,0 +1,9 @@
+export function createFakeBackgroundTask() {
+  const backgroundTask = {
+    runTask: null,
+    async schedule(runTask) {
+      backgroundTask.runTask = runTask;
+    },
+  };
+  return backgroundTask;
+}

@@ -1,0 +1,4 @@
+export function createFakeCrashReporter() {
+  const errors = [];
+  return { errors, recordError: (error) => errors.push(error) };
+}

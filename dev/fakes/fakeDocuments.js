@@ -1,0 +1,4 @@
+export function createFakeDocuments() {
+  const documents = { nextFile: null, pickCsvFile: async () => documents.nextFile };
+  return documents;
+}
