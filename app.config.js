@@ -12,6 +12,16 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
+// expo-sharing reads shares from the app group's user defaults, and has no privacy manifest.
+const PRIVACY_MANIFEST = {
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+    },
+  ],
+};
+
 function createDevicePlugins(identifier) {
   const cameraPermission = permissionTexts.en.NSCameraUsageDescription;
   const photosPermission = permissionTexts.en.NSPhotoLibraryUsageDescription;
@@ -71,6 +81,7 @@ module.exports = () => {
         CFBundleAllowMixedLocalizations: true,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
+      privacyManifests: PRIVACY_MANIFEST,
       ...variant.ios,
     },
     android: {

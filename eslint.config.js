@@ -34,6 +34,15 @@ const IMPORT_ZONES = [
   },
 ];
 
+// The browser preview and Jest have these, so only a phone would show the failure.
+const INTL_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'RelativeTimeFormat',
+  'Segmenter',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }));
+
 const NODE_GLOBALS = { __dirname: 'readonly', Buffer: 'readonly' };
 
 module.exports = defineConfig([
@@ -59,6 +68,10 @@ module.exports = defineConfig([
     },
     // Packages are not parsed for their exports: many are Flow, and it triples the run time.
     settings: { 'import/ignore': ['node_modules'] },
+  },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-properties': ['error', ...INTL_MISSING_IN_HERMES] },
   },
   {
     files: ['src/**'],

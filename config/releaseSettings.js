@@ -10,10 +10,10 @@ function requireFormat(pattern, example) {
   return yup
     .string()
     .required(({ path }) => `${path} is missing`)
-    .matches(pattern, {
-      message: ({ path, value }) => `${path} must look like ${example}, received "${value}"`,
-      excludeEmptyString: true,
-    });
+    .matches(
+      pattern,
+      ({ path, value }) => `${path} must look like ${example}, received "${value}"`,
+    );
 }
 
 const schema = yup.object({
@@ -34,8 +34,10 @@ const schema = yup.object({
 
 /** Returns the release settings in `environment`, or throws one error that lists every problem. */
 function parseReleaseSettings(environment) {
+  // `NAME=` in a .env file counts as unset.
+  const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   try {
-    return schema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+    return schema.validateSync(values, { abortEarly: false, stripUnknown: true });
   } catch (error) {
     throw new Error(
       [

@@ -11,7 +11,7 @@ function isDevelopmentVariant(environment) {
 }
 
 function createAdsPlugin(appIds) {
-  // Delaying measurement keeps the SDK silent until consent, and always for ad-free members.
+  // Delaying measurement stops the SDK from sending data before consent, or for ad-free members.
   return ['react-native-google-mobile-ads', { ...appIds, delayAppMeasurementInit: true }];
 }
 
@@ -20,7 +20,7 @@ function createDevelopmentVariant(environment) {
   return {
     name: 'Atajo Dev',
     scheme: 'atajo-dev',
-    identifier: `${environment.APP_IDENTIFIER ?? 'com.example.atajo'}.dev`,
+    identifier: `${environment.APP_IDENTIFIER || 'com.example.atajo'}.dev`,
     plugins: [createAdsPlugin(SAMPLE_AD_APP_IDS)],
     extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
   };

@@ -93,6 +93,10 @@ describe.each([
     expect(extensionPlist.AppGroupId).toBe(infoPlist.ExpoShareIntoAppGroupId);
   });
 
+  test("iOS declares a reason for reading the app group's user defaults", () => {
+    expect(readFile(`${appDirectory}/PrivacyInfo.xcprivacy`)).toContain('1C8F.1');
+  });
+
   test('iOS permits the background task', () => {
     expect(infoPlist.UIBackgroundModes).toContain('processing');
   });

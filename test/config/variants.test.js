@@ -23,10 +23,16 @@ describe('release variant', () => {
     );
   });
 
-  test('refuses an ad unit ID in place of an app ID', () => {
+  test('refuses an ad unit ID given as an app ID', () => {
     const environment = { ...RELEASE_ENVIRONMENT, ADMOB_IOS_APP_ID: 'ca-app-pub-1/22' };
 
     expect(() => createVariant(environment)).toThrow('ADMOB_IOS_APP_ID must look like');
+  });
+
+  test('uses the default of an empty optional setting', () => {
+    const variant = createVariant({ ...RELEASE_ENVIRONMENT, REMOVE_ADS_PRODUCT_ID: '' });
+
+    expect(variant.extra.release.removeAdsProductId).toBe('remove_ads');
   });
 
   test('drops the trailing slash of the API address', () => {
