@@ -51,6 +51,15 @@ def database_url(migrated_database_url, engine):
 
 
 @pytest.fixture
+def empty_database_url(database_url):
+    """The address of a second database, without tables."""
+    with create_temporary_database(database_url) as url:
+        with psycopg.connect(url) as connection:
+            connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+        yield url
+
+
+@pytest.fixture
 def session(database_url, engine):
     """The test's own session. Call `session.refresh(row)` to see what a request changed."""
     with Session(engine, expire_on_commit=False) as session:

@@ -1,7 +1,7 @@
 import typer
 
 from atajo.cli.arguments import UserArgument
-from atajo.cli.environment import open_context, open_session
+from atajo.cli.environment import open_migrated_context, open_session
 from atajo.features.deletion.service import cancel_deletion
 from atajo.features.moderation.enforcement import set_user_suspended
 from atajo.features.users.lookup import get_user_by_identifier
@@ -37,6 +37,6 @@ def cancel_user_deletion(user: UserArgument) -> None:
 @commands.command("recover-account")
 def recover_user_account(user: UserArgument, email: str) -> None:
     """Give an account the address EMAIL, and revoke its password and sessions."""
-    with open_context() as context, context.open_session() as session:
+    with open_migrated_context() as context, context.open_session() as session:
         recover_account(session, context.settings, get_user_by_identifier(session, user), email)
     typer.echo(f"{email} can now reset the password of {user}.")

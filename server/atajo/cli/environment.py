@@ -12,6 +12,7 @@ from sqlmodel import Session
 from atajo.adapters.container import create_adapters
 from atajo.context import AppContext, create_context
 from atajo.core.errors import AppError
+from atajo.core.migrations import require_current_schema
 from atajo.core.settings import Settings
 
 
@@ -48,6 +49,14 @@ def open_context() -> Iterator[AppContext]:
 
 
 @contextmanager
+def open_migrated_context() -> Iterator[AppContext]:
+    """Like `open_context`, but a pending migration ends the command."""
+    with open_context() as context:
+        require_current_schema(context.engine)
+        yield context
+
+
+@contextmanager
 def open_session() -> Iterator[Session]:
-    with open_context() as context, context.open_session() as session:
+    with open_migrated_context() as context, context.open_session() as session:
         yield session

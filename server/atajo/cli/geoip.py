@@ -4,7 +4,7 @@ from typing import Annotated
 
 import typer
 
-from atajo.cli.environment import open_context
+from atajo.cli.environment import open_migrated_context
 from atajo.features.geoip.service import download_file, import_file
 
 commands = typer.Typer()
@@ -20,7 +20,7 @@ def import_geoip(
 ) -> None:
     """Load DB-IP City Lite from FILE (.csv or .csv.gz), or download the current file."""
     with (
-        open_context() as context,
+        open_migrated_context() as context,
         nullcontext(file) if file else download_file(context.adapters.geoip_source) as path,
         context.open_session() as session,
     ):

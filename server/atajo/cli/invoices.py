@@ -8,7 +8,7 @@ from sqlmodel import Session
 
 from atajo.adapters.sri.protocol import SriClient
 from atajo.cli.arguments import RowIdArgument
-from atajo.cli.environment import open_context, open_session
+from atajo.cli.environment import open_migrated_context, open_session
 from atajo.cli.output import print_row
 from atajo.core.errors import NotConfiguredError
 from atajo.core.settings.billing import IssuerSettings
@@ -24,7 +24,7 @@ InvoiceNumber = Annotated[str, typer.Argument(help="Such as 001-001-000000123.")
 
 @contextmanager
 def open_invoicing() -> Iterator[tuple[Session, IssuerSettings, SriClient]]:
-    with open_context() as context, context.open_session() as session:
+    with open_migrated_context() as context, context.open_session() as session:
         issuer, sri_client = context.settings.issuer, context.adapters.sri_client
         if issuer is None or sri_client is None:
             raise NotConfiguredError("SRI")

@@ -1,7 +1,7 @@
 import typer
 
 from atajo.cli.arguments import RowIdArgument
-from atajo.cli.environment import open_context, open_session
+from atajo.cli.environment import open_migrated_context, open_session
 from atajo.cli.output import print_row
 from atajo.features.moderation import reports
 from atajo.features.moderation.enforcement import set_link_moderated
@@ -12,7 +12,7 @@ commands = typer.Typer()
 @commands.command("list-reports")
 def list_reports() -> None:
     """List the open reports."""
-    with open_context() as context, context.open_session() as session:
+    with open_migrated_context() as context, context.open_session() as session:
         for report in reports.list_open_reports(session):
             subject = reports.describe_report(session, context.settings, report)
             created_on = report.created_at.date()
