@@ -48,7 +48,7 @@ def render_notice(
     """Render the title and body that the catalog holds under `notice.<name>`."""
     title = translate(locale, f"notice.{name}.title")
     body = translate(locale, f"notice.{name}.body", **parameters)
-    return render_page("pages/notice.html", locale, status_code, title=title, body=body)
+    return render_page("pages/notice.html", locale, status_code, name=name, title=title, body=body)
 
 
 def render_form(

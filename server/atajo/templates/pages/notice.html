@@ -1,7 +1,7 @@
 {% extends "pages/base.html" %}
 {% from "pages/icons.html" import notice_icons %}
 {% block icon %}
-{% if name is defined and name in notice_icons %}
+{% if name in notice_icons %}
 <svg class="icon" viewBox="0 0 24 24" aria-hidden="true">{{ notice_icons[name] | safe }}</svg>
 {% endif %}
 {% endblock %}
