@@ -1,18 +1,21 @@
 """Reads of one member's links."""
 
 from datetime import datetime
+from functools import lru_cache
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, func, literal_column
 from sqlmodel import Session, col, select
+from sqlmodel.sql.expression import Select
 
 from atajo.core.errors import NotFoundError
 from atajo.core.pagination import Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
 from atajo.core.text import collapse_whitespace
 from atajo.features.links.schemas import LinkResponse, LinkSort, TagResponse
-from atajo.features.links.search import match_search
+from atajo.features.links.search import build_search_filter
 from atajo.features.links.views import SELECT_LINK_VIEWS, build_link_response
 from atajo.models.link import Link, LinkCounter
 
@@ -21,26 +24,21 @@ MAX_LISTED_TAG_COUNT = 200
 HAS_TAGS = col(Link.tags) != literal_column("'{}'")
 OWNER_ID: ColumnElement[UUID] = bindparam("owner_id")
 
+KEYSETS = {
+    LinkSort.NEWEST: Keyset(
+        [Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id")
+    ),
+    LinkSort.CLICKS: Keyset(
+        [LinkCounter.click_count, LinkCounter.link_id], tuple[int, int], attrgetter("clicks", "id")
+    ),
+}
+
 
 def match_owned_links(owner_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return and_(col(Link.owner_id) == owner_id, col(Link.deleted_at).is_(None))
 
 
 SELECT_OWNED_VIEWS = SELECT_LINK_VIEWS.where(match_owned_links(OWNER_ID))
-LISTS_BY_SORT = {
-    LinkSort.NEWEST: (
-        SELECT_OWNED_VIEWS,
-        Keyset([Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id")),
-    ),
-    LinkSort.CLICKS: (
-        SELECT_OWNED_VIEWS.where(col(LinkCounter.owner_id) == OWNER_ID),
-        Keyset(
-            [LinkCounter.click_count, LinkCounter.link_id],
-            tuple[int, int],
-            attrgetter("clicks", "id"),
-        ),
-    ),
-}
 
 
 def get_owned_link(session: Session, owner_id: UUID, link_id: int, lock: bool = False) -> Link:
@@ -60,14 +58,30 @@ def list_links(
     tag: str = "",
     sort: LinkSort = LinkSort.NEWEST,
 ) -> Page[LinkResponse]:
-    statement, keyset = LISTS_BY_SORT[sort]
+    condition = None
+    parameters: dict[str, Any] = {}
     if search_text := collapse_whitespace(search):
-        statement = statement.where(match_search(session, owner_id, search_text))
-    if tag:
-        statement = statement.where(HAS_TAGS, col(Link.tags).contains([tag.lower()]))
-    views, next_cursor = select_page(session, statement, keyset, page_request, owner_id=owner_id)
+        condition, parameters = build_search_filter(session, owner_id, search_text)
+    parameters |= {"owner_id": owner_id, "tags": [tag.lower()]}
+    statement = build_list_statement(sort, condition, has_tag=bool(tag))
+    views, next_cursor = select_page(session, statement, KEYSETS[sort], page_request, **parameters)
     items = [build_link_response(settings, view) for view in views]
     return Page(items=items, next_cursor=next_cursor)
+
+
+@lru_cache
+def build_list_statement(
+    sort: LinkSort, search_condition: ColumnElement[bool] | None, has_tag: bool
+) -> Select[Any]:
+    """Cached, so that `select_page` can reuse the statements that it derives from this one."""
+    statement = SELECT_OWNED_VIEWS
+    if search_condition is not None:
+        statement = statement.where(search_condition)
+    if has_tag:
+        statement = statement.where(HAS_TAGS, col(Link.tags).contains(bindparam("tags")))
+    if sort == LinkSort.CLICKS:
+        statement = statement.where(col(LinkCounter.owner_id) == OWNER_ID)
+    return statement
 
 
 def list_tags(session: Session, owner_id: UUID) -> list[TagResponse]:

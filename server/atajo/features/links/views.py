@@ -65,7 +65,7 @@ def build_link_response(settings: Settings, view: Row[Any]) -> LinkResponse:
 
 def build_response_fields(settings: Settings, row: Row[Any]) -> dict[str, Any]:
     """Return the columns of `row`, with `domain`, `slug` and `thumbnail_key` made into URLs."""
-    fields = row._asdict()
+    fields = dict(zip(row._fields, row, strict=True))
     domain, thumbnail_key = fields["domain"], fields.pop("thumbnail_key")
     thumbnail_url = f"{settings.short_base_url}/app/thumbnails/{thumbnail_key}"
     return fields | {
