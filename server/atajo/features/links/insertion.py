@@ -19,12 +19,12 @@ INSERT_LINKS = text("""
     WITH new_links AS (
         INSERT INTO links (
             owner_id, domain, slug, is_custom_slug, long_url, fallback_url, destination_hosts,
-            title, is_custom_title, tags, expires_at, published_at, idempotency_key,
+            title, is_custom_title, tags, paused_at, expires_at, published_at, idempotency_key,
             created_at, updated_at
         )
         SELECT
             owner_id, domain, slug, is_custom_slug, long_url, fallback_url, destination_hosts,
-            title, title IS NOT NULL, tags, expires_at, published_at, idempotency_key,
+            title, title IS NOT NULL, tags, paused_at, expires_at, published_at, idempotency_key,
             created_at, created_at
         FROM json_populate_recordset(NULL::links, CAST(:rows AS json))
         ON CONFLICT (domain, slug) DO NOTHING
@@ -54,6 +54,7 @@ class NewLink:
     title: str | None = None
     tags: list[str] = field(default_factory=list)
     fallback_url: str | None = None
+    paused_at: datetime | None = None
     expires_at: datetime | None = None
     published_at: datetime | None = None
     idempotency_key: str | None = None

@@ -32,6 +32,8 @@ LINK_HEADER = [
     "Clicks",
     "Created at (UTC)",
     "Status",
+    "Expires at (UTC)",
+    "Fallback URL",
 ]
 DAILY_CLICKS_HEADER = ["Date (UTC)", "Clicks"]
 
@@ -46,13 +48,15 @@ SELECT_EXPORT_ROWS: Select[tuple[Any, ...]] = Select(
     col(Link.tags),
     col(LinkCounter.click_count),
     UNAVAILABLE_REASON,
+    col(Link.expires_at),
+    col(Link.fallback_url),
 ).join(LinkCounter)
 KEYSET = Keyset([Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id"))
 
 
 def format_rows(rows: Iterable[Iterable[object]]) -> str:
     output = io.StringIO()
-    csv.writer(output).writerows((escape_cell(str(cell)) for cell in row) for row in rows)
+    csv.writer(output).writerows(rows)
     return output.getvalue()
 
 
@@ -72,16 +76,24 @@ def export_link_page(
 
 
 def build_link_cells(settings: Settings, row: tuple[Any, ...]) -> list[object]:
-    _, created_at, domain, slug, long_url, title, tags, click_count, unavailable_reason = row
+    """Only the title and the tags are free text, which could start like a formula."""
+    _, created_at, domain, slug, long_url, title, tags, clicks, reason, expires_at, fallback = row
     return [
         build_short_url(settings, domain, slug),
         long_url,
-        title or "",
-        ", ".join(tags),
-        click_count,
-        f"{created_at:%Y-%m-%d %H:%M:%S}",
-        unavailable_reason or LinkStatus.ACTIVE,
+        escape_cell(title or ""),
+        escape_cell(", ".join(tags)),
+        clicks,
+        format_time(created_at),
+        reason or LinkStatus.ACTIVE,
+        expires_at and format_time(expires_at),
+        fallback,
     ]
+
+
+def format_time(value: datetime) -> str:
+    """Excel reads a time with an offset as text."""
+    return value.isoformat(" ", "seconds").removesuffix("+00:00")
 
 
 def export_daily_clicks(session: Session, link: Link) -> str:

@@ -12,8 +12,9 @@ class RowOutcome(StrEnum):
 class ImportRowResponse(ApiModel):
     line: int
     outcome: RowOutcome
+    title: str | None
     long_url: str
-    # Null if the row has no slug of its own and none has been generated.
+    # Null if the row is invalid, or has no slug of its own and none has been generated.
     short_url: str | None
     # An error code and its technical message, unless the row is created.
     reason: str | None

@@ -19,6 +19,8 @@ from atajo.features.transfer.dates import infer_day_first, parse_creation_date
         ("25/02/2024", "2024-02-25T12:00Z"),
         ("2/25/24 8:05", "2024-02-25T08:05Z"),
         ("03.03.2024", "2024-03-03T12:00Z"),
+        ("45323", "2024-02-01T12:00Z"),
+        ("45323,4375", "2024-02-01T10:30Z"),
     ],
 )
 def test_parse_creation_date_reads_unambiguous_date(text, expected):
@@ -32,7 +34,7 @@ def test_parse_creation_date_reads_unambiguous_date(text, expected):
         ("1.2.24 10:30", "ambiguous_date"),
         ("10:30 01-02-2024", "ambiguous_date"),
         ("yesterday", "invalid_date"),
-        ("45321", "invalid_date"),
+        ("12345", "invalid_date"),
         ("Feb 1", "invalid_date"),
         ("2024-02-30", "invalid_date"),
         ("2999-01-01", "invalid_date"),

@@ -38,6 +38,7 @@ CREATED_AT = 1_706_783_400_000  # 2024-02-01T10:30Z
         pytest.param(
             "Notes,URL", "For the door,example.com/a", {"isCustomSlug": False}, id="sheet"
         ),
+        pytest.param("URL,Slug", "example.com/a,menu", {"slug": "menu"}, id="sheet-with-slug"),
         pytest.param("", "https://example.com/a", {"isCustomSlug": False}, id="plain-list"),
     ],
 )
@@ -103,3 +104,22 @@ def test_import_skips_link_that_was_deleted_in_the_source(member_client):
     report = import_lines(member_client, BITLY_HEADER, "bit.ly/abc123,,,,example.org,0,Deleted")
 
     assert get_outcomes(report) == [(2, "skipped", "deleted_in_source")]
+
+
+def test_import_expires_link_whose_row_has_only_the_status(member_client):
+    import_lines(member_client, "URL,Status", "example.org,expired")
+
+    [link] = list_links(member_client)
+    assert link["unavailableReason"] == "expired"
+
+
+def test_import_refuses_only_the_overlong_line_of_plain_list(member_client):
+    report = import_lines(member_client, f"example.org/{'a' * 200_000}", "example.org/b")
+
+    assert get_outcomes(report) == [(1, "refused", "url_too_long"), (2, "created", None)]
+
+
+def test_import_refuses_line_with_title_in_plain_list(member_client):
+    report = import_lines(member_client, "example.org/a", "https://example.org/b,Menu")
+
+    assert get_outcomes(report) == [(1, "created", None), (2, "refused", "ambiguous_url")]

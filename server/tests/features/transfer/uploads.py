@@ -1,6 +1,8 @@
 BITLY_HEADER = "Link,Custom Link,Date created,Title,Destination URL,Engagements,Status"
 DUB_HEADER = "Short link,Destination URL,Clicks,Created at,Tags"
 SHLINK_HEADER = "createdAt,domain,shortCode,shortUrl,longUrl,title,tags,visits"
+SHEET_HEADER = "Short link,URL"
+PRINTED_ROW = "go.example.com/menu,https://example.org/menu"
 
 
 def post_file(client, *lines, **request_options):
