@@ -1,30 +1,51 @@
 import { expect, test } from './support/fixtures';
 
-test('an imported link appears in My links and redirects', async ({
+/** Chooses a file as Excel saves it in Spanish: semicolons, CRLF and Windows-1252. */
+async function chooseFile({ app, page }, shortUrl) {
+  const text = `Link;Title;Destination URL\r\n${shortUrl};Menú;https://example.org/menu\r\n`;
+  const file = { name: 'bitly.csv', mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.getByRole('button', { name: 'Choose a file' }).click();
+  await (await fileChooser).setFiles(file);
+}
+
+test('an imported link appears in My links', async ({ app, page, member }) => {
+  await app.open({ member, route: 'ImportExport' });
+  await chooseFile({ app, page }, `bit.ly/${member.user.username}`);
+
+  await app.getByRole('button', { name: 'Import 1 link' }).click();
+  await app.getByRole('button', { name: 'Show my links' }).click();
+
+  await expect(app.getByRole('heading', { name: 'My links' })).toBeVisible();
+  await expect(app.getByText('Menú')).toBeVisible();
+});
+
+test('a link keeps its address on a domain verified from the preview', async ({
   app,
   page,
   member,
-  server,
 }) => {
-  const slug = `menu-${member.user.id.slice(0, 8)}`;
-  const text = `Link;Title;Destination URL\r\nbit.ly/${slug};Menú;https://example.org/menu\r\n`;
-  await app.open({ member, route: ['ImportExport'] });
-  const fileChooser = page.waitForEvent('filechooser');
+  const hostname = `go.${member.user.username.replace('_', '-')}.example`;
+  await app.open({ member, route: 'ImportExport' });
+  await chooseFile({ app, page }, `${hostname}/menu`);
+  await app.getByRole('button', { name: 'Verify domain' }).click();
+  const token = await app.getByText(/^[\da-f]{24}$/).innerText();
+  await member.api.put(`/app/dev/dns/${hostname}`, { data: { token } });
+  await app.getByRole('button', { name: 'Verify', exact: true }).click();
+  await app.getByText('Verified', { exact: true }).waitFor();
+  await app.getByRole('button', { name: 'Back' }).click();
+  await app.getByRole('group', { name: `${hostname}/menu` }).waitFor();
 
-  await app.getByRole('button', { name: 'Choose a file' }).click();
-  const file = { name: 'bitly.csv', mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
-  await (await fileChooser).setFiles(file);
-  await app.getByRole('button', { name: 'Import links' }).click();
-  await app.getByRole('button', { name: 'Show my links' }).click();
+  await app.getByRole('button', { name: 'Import 1 link' }).click();
+  await app.getByText('1 link imported').waitFor();
 
-  await expect(app.getByText('Menú')).toBeVisible();
-  const response = await page.request.get(`${server.url}/${slug}`, { maxRedirects: 0 });
+  const response = await member.api.get('/menu', { headers: { Host: hostname }, maxRedirects: 0 });
   expect(response.headers().location).toBe('https://example.org/menu');
 });
 
 test('export passes the links to the share sheet as CSV', async ({ app, page, member }) => {
   const link = await member.createLink({ longUrl: 'https://example.org/menu', title: '=1+1' });
-  await app.open({ member, route: ['ImportExport'] });
+  await app.open({ member, route: 'ImportExport' });
 
   await app.getByRole('button', { name: 'Export as CSV' }).click();
 

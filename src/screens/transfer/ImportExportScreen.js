@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ExportCard } from './ExportCard';
 import { ImportPanel } from './ImportPanel';
 import { ImportReview } from './ImportReview';
+import { ImportSources } from './ImportSources';
 
 export function ImportExportScreen() {
   const { t } = useTranslation();
@@ -17,7 +18,8 @@ export function ImportExportScreen() {
   return (
     <Screen title={t('transfer.title')}>
       <OfflineBanner message={t('errors.offline')} />
-      <ImportPanel onPreview={(file, firstPreview) => setReview({ file, firstPreview })} />
+      <ImportPanel onPreview={(file, initialReport) => setReview({ file, initialReport })} />
+      <ImportSources />
       <ExportCard />
     </Screen>
   );

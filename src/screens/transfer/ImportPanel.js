@@ -12,6 +12,7 @@ import { useIsOnline } from '../../services/api/connectivity';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useImportLinks } from '../../services/queries/transfer';
+import { FileName } from './FileName';
 
 /** Calls `onPreview(file, report)` once the server has read the chosen file. */
 export function ImportPanel({ onPreview }) {
@@ -33,27 +34,29 @@ export function ImportPanel({ onPreview }) {
   }
 
   return (
-    <>
-      <HeroPanel style={styles.panel}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="subtitle">
-            {t('transfer.import.title')}
-          </Text>
-          <Text color="textSecondary">{t('transfer.import.description')}</Text>
-        </View>
-        <Button
-          icon={FileUp}
-          label={t('transfer.import.chooseFile')}
-          isLoading={preview.isPending}
-          isDisabled={!isOnline}
-          onPress={chooseFile}
-        />
+    <HeroPanel style={styles.panel}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="subtitle">
+          {t('transfer.import.title')}
+        </Text>
+        <Text color="textSecondary">{t('transfer.import.description')}</Text>
+      </View>
+      <Button
+        icon={FileUp}
+        label={t(preview.isPending ? 'transfer.import.reading' : 'transfer.import.chooseFile')}
+        isLoading={preview.isPending}
+        isDisabled={!isOnline}
+        onPress={chooseFile}
+      />
+      {preview.isIdle ? (
         <Text variant="caption" color="textSecondary" align="center">
           {t('transfer.import.limits')}
         </Text>
-      </HeroPanel>
+      ) : (
+        <FileName name={preview.variables.name} />
+      )}
       {preview.isError && <FieldError message={getErrorMessage(preview.error)} />}
-    </>
+    </HeroPanel>
   );
 }
 

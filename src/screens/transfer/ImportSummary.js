@@ -1,55 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
-import Globe from 'lucide-react-native/icons/globe';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { HeroPanel } from '../../components/HeroPanel';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useSession } from '../../services/providers/SessionProvider';
+import { spacing } from '../../components/theme/tokens';
+import { FileName } from './FileName';
 
-// No member owns these, so verifying them is not offered.
-const PUBLIC_SHORTENER_HOSTS = ['bit.ly', 'bitly.com', 'j.mp', 'dub.sh', 'dub.link', 'tinyurl.com'];
-const MAX_NAMED_HOST_COUNT = 5;
+const SUCCESS_ICON_SIZE = 28;
 
-function formatHosts(hosts) {
-  const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).join(', ');
-  return hosts.length > MAX_NAMED_HOST_COUNT ? `${names}…` : names;
+function getHeadingKey({ isDryRun, createdCount }) {
+  if (createdCount === 0) {
+    return 'transfer.review.nothingNew';
+  }
+  return isDryRun ? 'transfer.review.ready' : 'transfer.review.imported';
 }
 
 export function ImportSummary({ fileName, report }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { user } = useSession();
-  const { isDryRun, createdCount, unverifiedHosts } = report;
-  const ownHost = unverifiedHosts.find((host) => !PUBLIC_SHORTENER_HOSTS.includes(host));
-  const hostValues = { hosts: formatHosts(unverifiedHosts), domain: user.defaultDomain };
+  const { isDryRun, createdCount } = report;
+  const heading = t(getHeadingKey(report), { count: createdCount });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(heading);
+  }, [heading]);
 
   return (
-    <>
-      <HeroPanel>
-        <Text variant="caption" weight={600} color="primary" numberOfLines={1}>
-          {fileName}
+    <HeroPanel style={styles.panel}>
+      <FileName name={fileName} />
+      <View style={styles.headingRow}>
+        {!isDryRun && createdCount > 0 && (
+          <Icon icon={CircleCheck} color="primary" size={SUCCESS_ICON_SIZE} />
+        )}
+        <Text role="heading" variant="subtitle" style={styles.heading}>
+          {heading}
         </Text>
-        <Text role="heading" aria-live="polite" variant="subtitle">
-          {t(isDryRun ? 'transfer.review.ready' : 'transfer.review.imported', {
-            total: createdCount,
-          })}
-        </Text>
+      </View>
+      {createdCount > 0 && (
         <Text variant="caption" color="textSecondary">
-          {t('transfer.review.history')}
+          {t(isDryRun ? 'transfer.review.history' : 'transfer.review.private')}
         </Text>
-      </HeroPanel>
-      {unverifiedHosts.length > 0 && (
-        <Banner icon={Globe} message={t('transfer.review.otherHosts', hostValues)} />
       )}
-      {ownHost && (
-        <Button
-          variant="secondary"
-          label={t('transfer.review.verifyHost', { host: ownHost })}
-          onPress={() => navigation.navigate('AddDomain', { hostname: ownHost })}
-        />
-      )}
-    </>
+    </HeroPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flex: 1 },
+});

@@ -20,7 +20,8 @@ export function useImportLinks({ isDryRun }) {
       }
       return importLinks(apiClient, file.formDataPart, { isDryRun });
     },
-    onSuccess: () => {
+    // Also after a failure, since an import that timed out may have succeeded.
+    onSettled: () => {
       if (!isDryRun) {
         invalidateLinkLists(queryClient);
       }
