@@ -20,18 +20,18 @@ test('QR code', async ({ app, capture }) => {
 
 test('QR code with a logo and a long URL', async ({ app, page, t, capture }) => {
   await app.open({ route: ['Qr', LONG_LINK] });
-  await app.getByRole('radio', { name: t('phone.qr.colors.blue') }).click();
+  await app.getByRole('radio', { name: t('qr.colors.blue') }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await app.getByText(t('phone.qr.addLogo')).click();
+  await app.getByText(t('qr.addLogo')).click();
   await (await fileChooser).setFiles(LOGO_PATH);
-  await expect(app.getByText(t('phone.qr.removeLogo'))).toBeVisible();
+  await expect(app.getByText(t('qr.removeLogo'))).toBeVisible();
   await capture('qr-logo');
 });
 
 test('QR code without photo access', async ({ app, t, capture }) => {
   await app.open({ route: ['Qr', MENU_LINK], fakeOptions: { canSavePhotos: false } });
   await app.getByRole('button', { name: t('common.save') }).click();
-  await expect(app.getByText(t('phone.qr.photosDenied'))).toBeVisible();
+  await expect(app.getByText(t('qr.photosDenied'))).toBeVisible();
   await capture('qr-photos-denied');
 });
 
@@ -41,6 +41,6 @@ test('QR code while saving', async ({ app, page, t, capture }) => {
     window.atajoServices.photos.savePng = () => new Promise(() => {});
   });
   await app.getByRole('button', { name: t('common.save') }).click();
-  await app.getByText(t('phone.qr.hint')).scrollIntoViewIfNeeded();
+  await app.getByText(t('qr.hint')).scrollIntoViewIfNeeded();
   await capture('qr-saving');
 });

@@ -15,14 +15,14 @@ export function ColorPicker({ value, onChange }) {
   return (
     <Card style={styles.card}>
       <Text variant="heading" style={styles.title}>
-        {t('phone.qr.color')}
+        {t('qr.color')}
       </Text>
-      <View role="radiogroup" aria-label={t('phone.qr.color')} style={styles.options}>
+      <View role="radiogroup" aria-label={t('qr.color')} style={styles.options}>
         {Object.entries(QR_COLORS).map(([name, color]) => (
           <Touchable
             key={name}
             role="radio"
-            aria-label={t(`phone.qr.colors.${name}`)}
+            aria-label={t(`qr.colors.${name}`)}
             aria-checked={color === value}
             style={styles.option}
             onPress={() => onChange(color)}

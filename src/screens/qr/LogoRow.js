@@ -21,18 +21,18 @@ export function LogoRow({ logo, onChange }) {
       }
     } catch (error) {
       crashReporter.recordError(error);
-      showErrorToast(t('phone.qr.logoFailed'));
+      showErrorToast(t('qr.logoFailed'));
     }
   }
 
   return logo ? (
     <ListRow
       icon={ImageMinus}
-      label={t('phone.qr.removeLogo')}
+      label={t('qr.removeLogo')}
       trailing={null}
       onPress={() => onChange(null)}
     />
   ) : (
-    <ListRow icon={ImagePlus} label={t('phone.qr.addLogo')} onPress={pickLogo} />
+    <ListRow icon={ImagePlus} label={t('qr.addLogo')} onPress={pickLogo} />
   );
 }

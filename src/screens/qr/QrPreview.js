@@ -20,7 +20,7 @@ export function QrPreview({ qrCode, shortUrl, title }) {
       <View
         accessible
         role="img"
-        aria-label={t('phone.qr.imageLabel', { url: shortUrl })}
+        aria-label={t('qr.imageLabel', { url: shortUrl })}
         style={styles.image}
       >
         <QrImage qrCode={qrCode} size={size} />

@@ -61,21 +61,21 @@ export function QrScreen({ route }) {
           size={getExportPixelSize(qrCode) / PixelRatio.get()}
         />
       </View>
-      <Screen variant="modal" title={t('phone.qr.title')} footer={footer}>
+      <Screen variant="modal" title={t('qr.title')} footer={footer}>
         <QrPreview qrCode={qrCode} shortUrl={shortUrl} title={title} />
         <ColorPicker value={color} onChange={setColor} />
         <ListGroup>
           <LogoRow logo={logo} onChange={setLogo} />
           <ListRow
             icon={Spline}
-            label={t('phone.qr.shareSvg')}
-            description={t('phone.qr.svgHint')}
+            label={t('qr.shareSvg')}
+            description={t('qr.svgHint')}
             onPress={shareSvg}
           />
         </ListGroup>
         {isOwnLink && (
           <Text variant="caption" color="textSecondary" align="center">
-            {t('phone.qr.hint')}
+            {t('qr.hint')}
           </Text>
         )}
       </Screen>

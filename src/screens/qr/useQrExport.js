@@ -25,7 +25,7 @@ export function useQrExport({ shortUrl, qrCode, exportViewRef }) {
       await exportFile();
     } catch (error) {
       crashReporter.recordError(error);
-      showErrorToast(t('phone.qr.exportFailed'));
+      showErrorToast(t('qr.exportFailed'));
     } finally {
       setPendingAction(null);
     }
@@ -39,11 +39,11 @@ export function useQrExport({ shortUrl, qrCode, exportViewRef }) {
   async function savePng() {
     if ((await photos.savePng(await createPngFile())) === 'saved') {
       haptics.notifySuccess();
-      showToast(t('phone.qr.saved'));
+      showToast(t('qr.saved'));
     } else {
-      showToast(t('phone.qr.photosDenied'), {
+      showToast(t('qr.photosDenied'), {
         icon: CircleAlert,
-        action: { label: t('phone.openSettings'), onPress: browser.openAppSettings },
+        action: { label: t('qr.openSettings'), onPress: browser.openAppSettings },
       });
     }
   }

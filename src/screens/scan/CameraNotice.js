@@ -16,28 +16,28 @@ export function CameraNotice({ status }) {
   const notices = {
     requesting: {
       icon: Camera,
-      title: t('phone.scan.requestTitle'),
-      message: t('phone.scan.requestMessage'),
+      title: t('scan.requestTitle'),
+      message: t('scan.requestMessage'),
     },
     denied: {
       icon: CameraOff,
-      title: t('phone.scan.deniedTitle'),
-      message: t('phone.scan.deniedMessage'),
-      action: { label: t('phone.openSettings'), onPress: () => browser.openAppSettings() },
+      title: t('scan.deniedTitle'),
+      message: t('scan.deniedMessage'),
+      action: { label: t('scan.openSettings'), onPress: () => browser.openAppSettings() },
     },
     unavailable: {
       icon: CameraOff,
-      title: t('phone.scan.unavailableTitle'),
-      message: t('phone.scan.unavailableMessage'),
+      title: t('scan.unavailableTitle'),
+      message: t('scan.unavailableMessage'),
       action: {
-        label: t('phone.scan.typeLink'),
+        label: t('scan.typeLink'),
         onPress: () => navigation.popTo('Tabs', { screen: 'Shorten' }),
       },
     },
   };
 
   return (
-    <Screen variant="modal" title={t('phone.scan.title')}>
+    <Screen variant="modal" title={t('scan.title')}>
       {status in notices && <EmptyState {...notices[status]} />}
     </Screen>
   );

@@ -25,7 +25,7 @@ export function Scanner({ onUrl, onUnavailable }) {
   const torchButton = (
     <IconButton
       icon={Flashlight}
-      label={isTorchOn ? t('phone.scan.torchOff') : t('phone.scan.torchOn')}
+      label={isTorchOn ? t('scan.torchOff') : t('scan.torchOn')}
       variant={isTorchOn ? 'active' : 'filled'}
       onPress={() => setIsTorchOn(!isTorchOn)}
     />
@@ -44,7 +44,7 @@ export function Scanner({ onUrl, onUnavailable }) {
         />
       )}
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <ScreenHeader variant="modal" title={t('phone.scan.title')} actions={torchButton} />
+        <ScreenHeader variant="modal" title={t('scan.title')} actions={torchButton} />
       </View>
       <Viewfinder isWarningVisible={isWarningVisible} />
     </View>

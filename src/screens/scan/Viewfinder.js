@@ -36,10 +36,10 @@ export function Viewfinder({ isWarningVisible }) {
       </View>
       <View style={styles.instructions}>
         <Text variant="heading" align="center">
-          {t('phone.scan.instruction')}
+          {t('scan.instruction')}
         </Text>
         <Text color="textSecondary" align="center">
-          {t('phone.scan.explanation')}
+          {t('scan.explanation')}
         </Text>
       </View>
       <View style={styles.warningSlot}>
@@ -47,7 +47,7 @@ export function Viewfinder({ isWarningVisible }) {
           <Badge
             tone="warning"
             icon={CircleAlert}
-            label={t('phone.scan.notWebAddress')}
+            label={t('scan.notWebAddress')}
             style={styles.warning}
           />
         )}

@@ -22,7 +22,7 @@ export function useScanHandler(onUrl) {
   function showWarning() {
     if (warningTimerRef.current === null) {
       haptics.notifyWarning();
-      AccessibilityInfo.announceForAccessibility(t('phone.scan.notWebAddress'));
+      AccessibilityInfo.announceForAccessibility(t('scan.notWebAddress'));
       setIsWarningVisible(true);
     }
     clearTimeout(warningTimerRef.current);

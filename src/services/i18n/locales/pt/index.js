@@ -4,8 +4,9 @@ import common from './common.json';
 import domains from './domains.json';
 import links from './links.json';
 import myLinks from './myLinks.json';
-import phone from './phone.json';
 import posts from './posts.json';
+import qr from './qr.json';
+import scan from './scan.json';
 import settings from './settings.json';
 import statistics from './statistics.json';
 import transfer from './transfer.json';
@@ -17,8 +18,9 @@ export const pt = {
   domains,
   links,
   myLinks,
-  phone,
   posts,
+  qr,
+  scan,
   settings,
   statistics,
   transfer,
