@@ -18,21 +18,24 @@ function RangeClicks({ statistics, isPreviousRange, trailing }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const count = statistics.rangeClicks;
+  const headline = (
+    <View style={styles.headline}>
+      <View
+        accessible
+        role="group"
+        aria-label={t('common.clickCount', { count })}
+        style={styles.count}
+      >
+        <Text variant="display">{formatNumber(count)}</Text>
+        <Text color="textSecondary">{t('statistics.clickUnit', { count })}</Text>
+      </View>
+      {trailing}
+    </View>
+  );
   return (
     <View aria-busy={isPreviousRange} style={[styles.body, isPreviousRange && styles.dimmed]}>
-      <View style={styles.headline}>
-        <View
-          accessible
-          role="group"
-          aria-label={t('common.clickCount', { count })}
-          style={styles.count}
-        >
-          <Text variant="display">{formatNumber(count)}</Text>
-          <Text color="textSecondary">{t('statistics.clickUnit', { count })}</Text>
-        </View>
-        {trailing}
-      </View>
-      <ClickChart statistics={statistics} />
+      {/* The key clears the selected point when the range changes. */}
+      <ClickChart key={statistics.timeSeries[0].date} statistics={statistics} header={headline} />
     </View>
   );
 }

@@ -32,10 +32,10 @@ function TopLinkRow({ link, clickCount }) {
             {title}
           </Text>
           <Text weight={600}>{formatNumber(clickCount)}</Text>
+          <Icon icon={ChevronRight} color="textSecondary" size={18} isDirectional />
         </View>
         <ShortUrl shortUrl={link.shortUrl} slugColor="primary" />
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} isDirectional />
     </Touchable>
   );
 }
@@ -52,8 +52,8 @@ export function TopLinksCard({ topLinks }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  labels: { flex: 1, marginStart: spacing.sm },
-  titleRow: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1, marginEnd: spacing.xs },
 });

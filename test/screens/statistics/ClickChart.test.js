@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { buildTimeSeries } from './factories';
+import { buildStatistics, buildTimeSeries } from './factories';
 import { renderLinkDetail } from './renderLinkDetail';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -61,6 +61,19 @@ test('the decrement action selects the previous day', async () => {
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
   expect(chart).toHaveAccessibilityValue({ text: 'Sat, Jan 9, 2 clicks' });
+});
+
+test('another range resets the selected point', async () => {
+  const { api, user } = await renderLinkDetail({ statistics: WEEK });
+  const decrement = { nativeEvent: { actionName: 'decrement' } };
+  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', decrement);
+  const timeSeries = buildTimeSeries([9, 1, 0, 12, 0, 0, 2, 5]);
+  api.stub('GET /links/:id/stats', buildStatistics({ clickCount: 29, timeSeries }));
+
+  await user.press(screen.getByRole('tab', { name: 'All time' }));
+
+  const chart = await screen.findByRole('slider', { name: /29 clicks/ });
+  expect(chart).toHaveAccessibilityValue({ text: 'Today, 5 clicks' });
 });
 
 test.each([

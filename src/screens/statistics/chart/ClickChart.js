@@ -17,8 +17,11 @@ const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }))
 
 export const CHART_HEIGHT = PLOT_INSET + PLOT_HEIGHT + DATE_AXIS_HEIGHT;
 
-/** Clicks over time. To a screen reader it is a summary, and a slider over the points. */
-export function ClickChart({ statistics: { timeSeries, interval, rangeClicks } }) {
+/**
+ * Clicks over time, below a `header` that the tooltip replaces while a point is touched. To a
+ * screen reader it is a summary, and a slider over the points.
+ */
+export function ClickChart({ statistics: { timeSeries, interval, rangeClicks }, header }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const points = useMemo(() => padTimeSeries(timeSeries), [timeSeries]);
@@ -28,10 +31,11 @@ export function ClickChart({ statistics: { timeSeries, interval, rangeClicks } }
   const [maxTick] = ticks;
   const scale = useMemo(() => createScale(width, points.length, maxTick), [width, points, maxTick]);
   const { getShortLabel, getFullLabel } = useBucketLabels(points, interval);
-  const { gesture, selectedIndex, setSelectedIndex } = usePointSelection(scale);
+  const { gesture, selectedIndex } = usePointSelection(scale);
+  const [screenReaderIndex, setScreenReaderIndex] = useState(null);
 
   const lastIndex = points.length - 1;
-  const activeIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
+  const activeIndex = Math.min(selectedIndex ?? screenReaderIndex ?? lastIndex, lastIndex);
   const formatClicks = (count) => t('common.clickCount', { count });
   const describePoint = (index) =>
     t('statistics.chart.point', { date: getFullLabel(index), clicks: formatClicks(counts[index]) });
@@ -44,48 +48,52 @@ export function ClickChart({ statistics: { timeSeries, interval, rangeClicks } }
         });
 
   function selectAdjacentPoint({ nativeEvent }) {
-    setSelectedIndex(Math.max(0, activeIndex + INDEX_STEPS[nativeEvent.actionName]));
+    setScreenReaderIndex(Math.max(0, activeIndex + INDEX_STEPS[nativeEvent.actionName]));
   }
 
   return (
-    <LeftToRight style={styles.chart}>
-      <CountAxis ticks={ticks} />
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="slider"
-          aria-label={summary}
-          aria-valuemin={0}
-          aria-valuemax={lastIndex}
-          aria-valuenow={activeIndex}
-          aria-valuetext={describePoint(activeIndex)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={selectAdjacentPoint}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={styles.plot}
-        >
-          {width > 0 && (
-            <>
-              <ChartLine points={points} scale={scale} />
-              <DateAxis pointCount={points.length} scale={scale} getLabel={getShortLabel} />
-              {selectedIndex !== null && (
-                <ChartTooltip
-                  x={scale.getX(activeIndex)}
-                  plotWidth={width}
-                  title={formatClicks(counts[activeIndex])}
-                  caption={getFullLabel(activeIndex)}
-                />
-              )}
-              <ChartDot x={scale.getX(activeIndex)} y={scale.getY(counts[activeIndex])} />
-            </>
-          )}
-        </View>
-      </GestureDetector>
-    </LeftToRight>
+    <>
+      <View style={selectedIndex !== null && styles.transparent}>{header}</View>
+      <LeftToRight style={styles.chart}>
+        <CountAxis ticks={ticks} />
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="slider"
+            aria-label={summary}
+            aria-valuemin={0}
+            aria-valuemax={lastIndex}
+            aria-valuenow={activeIndex}
+            aria-valuetext={describePoint(activeIndex)}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={selectAdjacentPoint}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            style={styles.plot}
+          >
+            {width > 0 && (
+              <>
+                <ChartLine points={points} scale={scale} />
+                <DateAxis pointCount={points.length} scale={scale} getLabel={getShortLabel} />
+                {selectedIndex !== null && (
+                  <ChartTooltip
+                    x={scale.getX(activeIndex)}
+                    plotWidth={width}
+                    title={formatClicks(counts[activeIndex])}
+                    caption={getFullLabel(activeIndex)}
+                  />
+                )}
+                <ChartDot x={scale.getX(activeIndex)} y={scale.getY(counts[activeIndex])} />
+              </>
+            )}
+          </View>
+        </GestureDetector>
+      </LeftToRight>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, flexDirection: 'row', gap: spacing.sm },
+  transparent: { opacity: 0 },
   plot: { flex: 1 },
 });

@@ -51,5 +51,5 @@ export function usePointSelection(scale) {
     .maxDuration(MAX_TAP_DURATION_MS)
     .onEnd(handleTap);
 
-  return { gesture: Gesture.Race(pan, tap), selectedIndex, setSelectedIndex };
+  return { gesture: Gesture.Race(pan, tap), selectedIndex };
 }
