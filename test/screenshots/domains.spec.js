@@ -79,6 +79,7 @@ test('verifying and removing a domain', async ({ app, page, member, t, capture }
   await header.waitFor();
   await capture('domains-verified');
 
+  await app.getByRole('button', { name: t('domains.useDomain') }).waitFor({ state: 'hidden' });
   await header.click();
   await app.setOffline(true);
   await app.getByText(t('errors.offline')).waitFor();

@@ -49,9 +49,9 @@ export function DnsRecords({ domain }) {
       </Instruction>
       <RecordField label={t('domains.record.name')} value={domain.hostname} />
       <RecordField label={t('domains.record.target')} value={domain.routingTarget} />
+      <RoutingStatus isRouted={domain.isRouted} />
       {isApex && !domain.isRouted && <Instruction>{t('domains.steps.apex')}</Instruction>}
       {isSetupIncomplete(domain) && <Instruction>{t('domains.steps.relativeName')}</Instruction>}
-      <RoutingStatus isRouted={domain.isRouted} />
     </>
   );
 }

@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toasts';
 import { useErrorMessage } from '../../services/i18n/useErrorMessage';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { useVerifyDomain } from '../../services/queries/domains';
 import { isSetupIncomplete } from './isSetupIncomplete';
+import { useCheckFeedback } from './useCheckFeedback';
 
 function getLabelKey({ status, checkFailure }) {
   if (status === 'verified') {
@@ -22,40 +19,11 @@ function getLabelKey({ status, checkFailure }) {
 /** Checks the DNS records of `domain`, and shows the cause of the last failed check. */
 export function VerifyButton({ domain }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { haptics } = useServices();
   const getErrorMessage = useErrorMessage();
   const verifyMutation = useVerifyDomain();
-  const isVerified = domain.status === 'verified';
+  const reportResult = useCheckFeedback(domain);
   const isMainAction = isSetupIncomplete(domain) && !domain.suggestedHostname;
-  const shortenAction = {
-    label: t('domains.useDomain'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Shorten', params: { domainId: domain.id } }),
-  };
-
-  function reportSuccess(message, isRouted) {
-    haptics.notifySuccess();
-    showToast(message, { action: isRouted ? shortenAction : undefined });
-  }
-
-  // A repeated failure changes nothing in the card, so the toast is the only visible response.
-  function reportFailure(message) {
-    haptics.notifyWarning();
-    showToast(message, { icon: CircleDashed });
-  }
-
-  function reportResult({ checkFailure, isRouted, displayHostname }) {
-    if (checkFailure) {
-      reportFailure(t('domains.unverifiedToast'));
-      AccessibilityInfo.announceForAccessibility(t(`domains.failure.${checkFailure}`));
-    } else if (!isVerified) {
-      reportSuccess(t('domains.verifiedToast', { hostname: displayHostname }), isRouted);
-    } else if (isRouted) {
-      reportSuccess(t('domains.routing.connected'), isRouted);
-    } else {
-      reportFailure(t('domains.routing.missing'));
-    }
-  }
 
   // The callbacks of `mutate` would not run, because a success collapses the card.
   function checkRecords() {

@@ -60,13 +60,15 @@ test('shows the status Verified after a successful check', async () => {
   expect(await screen.findByRole('button', { name: 'go.example.com, Verified' })).toBeCollapsed();
 });
 
-test('the toast of a verified domain opens Shorten', async () => {
+test('the toast of a verified domain selects it on Shorten', async () => {
   const { user } = await renderDomains([buildDomain()], { [VERIFY_ROUTE]: buildVerifiedDomain() });
   await user.press(getButton('Verify'));
 
   await user.press(await screen.findByRole('button', { name: 'Use it' }));
 
-  expect(getCurrentRoute().name).toBe('Shorten');
+  expect(
+    await screen.findByRole('button', { name: /^Domain: go\.example\.com/ }),
+  ).toBeOnTheScreen();
 });
 
 test.each([
