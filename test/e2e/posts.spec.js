@@ -49,8 +49,8 @@ test('a guest reads the timeline, a profile and a post, then returns to sign-in'
 });
 
 test('the margin of a card opens its post', async ({ app, page, member, createMember }) => {
-  const { handle, post } = await createAuthor(createMember);
-  await app.open({ member, route: ['Profile', { username: handle.slice(1) }] });
+  const { user, post } = await createAuthor(createMember);
+  await app.open({ member, route: ['Profile', { username: user.username }] });
   const preview = await app.getByRole('link', { name: `Open ${post.title}` }).boundingBox();
 
   await page.mouse.click(preview.x + preview.width / 2, preview.y + preview.height + 5);
@@ -71,19 +71,27 @@ test('a report is mailed to the team', async ({ app, member, createMember }) => 
     .toContain(post.shortUrl);
 });
 
-test('a block hides the posts of a user until it is undone', async ({
+test('a block hides the posts of a user', async ({ app, member, createMember }) => {
+  const { handle, post } = await createAuthor(createMember);
+  await app.open({ member, route: 'Explore' });
+  await selectPostOption(app, post, `Block ${handle}`);
+
+  await app.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(app.getByText(post.title)).toBeHidden();
+});
+
+test('an unblock in Settings restores the posts of a user', async ({
   app,
   member,
   createMember,
 }) => {
-  const { handle, post } = await createAuthor(createMember);
+  const { handle, post, user } = await createAuthor(createMember);
+  await member.api.put(`/api/me/blocks/${user.username}`);
   await app.open({ member, route: 'Explore' });
-  await selectPostOption(app, post, `Block ${handle}`);
-  await app.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(app.getByText(post.title)).toBeHidden();
-
   await app.navigate('Settings');
   await app.getByRole('button', { name: 'Blocked users' }).click();
+
   await app.getByRole('button', { name: `Unblock ${handle}` }).click();
   await expect(app.getByText('Nobody is blocked')).toBeVisible();
   await app.navigate('Explore');

@@ -14,15 +14,17 @@ import { getCountryName } from '../../utils/countries';
 export function CountryField({ control }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const chosenCountry = useRoute().params?.country;
+  const countryParam = useRoute().params?.country;
   const { field, fieldState } = useController({ control, name: 'country' });
   const { value: country, onChange } = field;
 
   useEffect(() => {
-    if (chosenCountry) {
-      onChange(chosenCountry);
+    if (countryParam) {
+      onChange(countryParam);
+      // Cleared, so that selecting the same country after a form reset also applies.
+      navigation.setParams({ country: undefined });
     }
-  }, [chosenCountry, onChange]);
+  }, [countryParam, onChange, navigation]);
 
   const label = t('business.form.country');
   const text = country ? getCountryName(country, i18n.language) : t('business.form.chooseCountry');

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { radius, sizes, spacing } from '../../components/theme/tokens';
 
-export function PostCardSkeleton({ cardCount = 4 }) {
+export function PostCardSkeleton({ cardCount = 6 }) {
   return (
     <Skeleton>
       {Array.from({ length: cardCount }, (_, index) => (

@@ -5,18 +5,18 @@ import { Card } from '../../components/Card';
 import { LabeledValue } from '../../components/LabeledValue';
 import { LinkActions } from '../../components/LinkActions';
 import { spacing } from '../../components/theme/tokens';
+import { useFormatters } from '../../services/i18n/useFormatters';
 import { removeScheme } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
 import { PostPreview } from './PostPreview';
-import { useAgeFormatter } from './useAgeFormatter';
 
 export function PostDetails({ post }) {
   const { t } = useTranslation();
-  const formatAge = useAgeFormatter();
+  const { formatDateTime } = useFormatters();
   return (
     <>
       <Card style={styles.postCard}>
-        <AuthorLink username={post.username} caption={formatAge(post.publishedAt)} />
+        <AuthorLink username={post.username} caption={formatDateTime(post.publishedAt)} />
         <PostPreview post={post} isTitleComplete />
       </Card>
       <LinkActions link={post} />
