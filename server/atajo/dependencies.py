@@ -55,13 +55,19 @@ async def open_session(request: Request, context: ContextDep) -> AsyncIterator[S
             await semaphore.acquire()
     except TimeoutError as error:
         raise UnavailableError("service_unavailable", "No database connection is free.") from error
-    session = context.open_session()
+    # A GET writes nothing, so it skips the round trips of BEGIN and ROLLBACK.
+    is_read = request.method == "GET"
+    session = context.open_session(autocommit=is_read)
     try:
         require_database(context)
         yield session
     finally:
         try:
-            await run_in_threadpool(session.close)
+            if session.in_transaction() and not is_read:
+                await run_in_threadpool(session.close)
+            else:
+                # With nothing to roll back, this does no I/O.
+                session.close()
         finally:
             semaphore.release()
 

@@ -1,6 +1,7 @@
 from enum import IntEnum
 
-from sqlalchemy import URL, Connection, Engine, create_engine, func, make_url, select
+import psycopg
+from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make_url, select
 
 DATABASE_TIMEOUT_SECONDS = 2
 # Without the TCP options, a statement waits for many minutes when the database host disappears.
@@ -35,6 +36,17 @@ def create_database_engine(
         hide_parameters=True,
         connect_args={**CONNECTION_OPTIONS, "prepare_threshold": prepare_threshold},
     )
+
+
+def set_connection_parameters(engine: Engine, **parameters: str | int) -> None:
+    """Set PostgreSQL's run-time `parameters` on each connection that `engine` opens."""
+
+    def apply_parameters(connection: psycopg.Connection, _pool_entry: object) -> None:
+        for name, value in parameters.items():
+            connection.execute("SELECT set_config(%s, %s, false)", [name, str(value)])
+        connection.commit()
+
+    event.listen(engine, "connect", apply_parameters)
 
 
 class AdvisoryLock(IntEnum):

@@ -5,10 +5,9 @@ import time
 from collections.abc import Sequence
 from threading import Event, Thread
 
-import psycopg
-from sqlalchemy import Engine, event, exc
+from sqlalchemy import Engine, exc
 
-from atajo.core.database import create_database_engine
+from atajo.core.database import create_database_engine, set_connection_parameters
 from atajo.core.metrics import click_write_delay, dropped_click_count, stored_click_count
 from atajo.features.clicks.buffer import ClickBuffer
 from atajo.features.clicks.storage import store_clicks
@@ -29,16 +28,11 @@ INVALID_CLICK_ERRORS = (exc.DataError, exc.IntegrityError)
 
 def create_writer_engine(database_url: str) -> Engine:
     engine = create_database_engine(database_url, pool_size=1, prepare_threshold=1)
-    event.listen(engine, "connect", limit_idle_transactions)
-    return engine
-
-
-def limit_idle_transactions(connection: psycopg.Connection, _pool_entry: object) -> None:
-    """If this machine vanishes during a batch, PostgreSQL frees its counters for other writers."""
-    connection.execute(
-        f"SET idle_in_transaction_session_timeout = {IDLE_TRANSACTION_TIMEOUT_MILLISECONDS}"
+    # If this machine vanishes during a batch, PostgreSQL frees its counters for other writers.
+    set_connection_parameters(
+        engine, idle_in_transaction_session_timeout=IDLE_TRANSACTION_TIMEOUT_MILLISECONDS
     )
-    connection.commit()
+    return engine
 
 
 class ClickWriter:

@@ -67,8 +67,6 @@ DERIVED_TABLES = f"""
     device_types AS (SELECT device_type, {TOTAL} FROM traffic GROUP BY device_type),
     click_sources AS (SELECT click_source, {TOTAL} FROM traffic GROUP BY click_source)
 """
-# The default work_mem makes the grouping spill to disk, and JIT compilation outlasts the query.
-TUNE_TRANSACTION = text("SET LOCAL work_mem = '64MB'; SET LOCAL jit = off")
 COUNT_CLICKS_BY_LINK = text("""
     SELECT link_id, count(*) FROM clicks
     WHERE link_id = ANY(:link_ids) AND clicked_at BETWEEN :start_time AND :end_time
@@ -105,7 +103,6 @@ def select_breakdowns(session: Session, link_ids: Iterable[int], period: Period)
         "start_times": start_times,
         "start_time": start_times[0],
     }
-    session.connection().execute(TUNE_TRANSACTION)
     result = session.connection().execute(statement, parameters).mappings().one()
     return {
         name: [{column: value or None for column, value in row.items()} for row in rows]
