@@ -7,10 +7,9 @@ from typing import Annotated, Any
 import typer
 import uvicorn
 
-from atajo.cli.environment import open_context
+from atajo.cli.environment import open_migrated_context
 from atajo.core.logging_config import configure_logging
 from atajo.core.metrics import MULTIPROCESS_DIRECTORY_VARIABLE
-from atajo.core.migrations import require_current_schema
 from atajo.worker import create_scheduler
 
 commands = typer.Typer()
@@ -35,8 +34,8 @@ def run_server(
     host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
 ) -> None:
     """Serve the API, the redirects and the web pages."""
-    with open_context() as context:
-        require_current_schema(context.engine)
+    with open_migrated_context() as context:
+        forwarded_allow_ips = context.settings.forwarded_allow_ips
     with ExitStack() as stack:
         if workers > 1:
             metrics_directory = stack.enter_context(TemporaryDirectory(prefix="atajo-metrics-"))
@@ -46,7 +45,7 @@ def run_server(
             host=host,
             port=port,
             workers=workers,
-            forwarded_allow_ips=context.settings.forwarded_allow_ips,
+            forwarded_allow_ips=forwarded_allow_ips,
             **UVICORN_OPTIONS,
         )
 
@@ -54,9 +53,8 @@ def run_server(
 @commands.command("worker")
 def run_worker() -> None:
     """Run the jobs: mail, previews, checks, invoices, erasure and geolocation updates."""
-    with open_context() as context:
+    with open_migrated_context() as context:
         configure_logging(context.settings.log_level)
-        require_current_schema(context.engine)
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             signal.signal(signal_number, lambda *_: context.shutdown_event.set())
         scheduler = create_scheduler(context)

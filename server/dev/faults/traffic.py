@@ -1,7 +1,6 @@
 """Steady visits to one link, each from a new address, so that each redirect is one click."""
 
 import time
-from collections import Counter
 from collections.abc import Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, contextmanager, suppress
@@ -26,9 +25,6 @@ class Traffic:
     def __init__(self) -> None:
         self.statuses: list[int] = []
         self.stop_event = Event()
-
-    def count_statuses(self) -> Counter[int]:
-        return Counter(list(self.statuses))
 
     def send_visits(self, short_url: str, interval_seconds: float) -> None:
         """Visit until stopped, or until the server ends the connection."""
