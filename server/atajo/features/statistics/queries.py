@@ -33,19 +33,21 @@ BREAKDOWNS = {
 
 # sum() of a bigint is a numeric, which is slower to add and to sort.
 TOTAL = "CAST(sum(click_count) AS bigint) AS click_count"
-# Both define `buckets`, `cities` and `traffic`.
-TABLES_FROM_CLICKS = """
+# Both define `buckets`, `cities`, `referrers` and `traffic`. These three grouping sets cover every
+# breakdown with the fewest groups; the columns outside a row's set are NULL.
+TABLES_FROM_CLICKS = f"""
     grouped AS (
         SELECT width_bucket(clicked_at, :start_times) AS bucket, country, region, city,
             referrer_host, device_type, click_source, count(*) AS click_count
         FROM clicks WHERE link_id = ANY(:link_ids) AND clicked_at >= :start_time
         GROUP BY GROUPING SETS (
-            bucket, (country, region, city), (referrer_host, device_type, click_source)
+            (country, region, city), referrer_host, (bucket, device_type, click_source)
         )
     ),
-    buckets AS (SELECT * FROM grouped WHERE bucket IS NOT NULL),
     cities AS (SELECT * FROM grouped WHERE city IS NOT NULL),
-    traffic AS (SELECT * FROM grouped WHERE referrer_host IS NOT NULL)
+    referrers AS (SELECT * FROM grouped WHERE referrer_host IS NOT NULL),
+    traffic AS (SELECT * FROM grouped WHERE bucket IS NOT NULL),
+    buckets AS (SELECT bucket, {TOTAL} FROM traffic GROUP BY bucket)
 """
 TABLES_FROM_AGGREGATES = f"""
     buckets AS (
@@ -58,12 +60,12 @@ TABLES_FROM_AGGREGATES = f"""
         SELECT referrer_host, device_type, click_source, {TOTAL}
         FROM traffic_clicks WHERE link_id = ANY(:link_ids)
         GROUP BY referrer_host, device_type, click_source
-    )
+    ),
+    referrers AS (SELECT referrer_host, {TOTAL} FROM traffic GROUP BY referrer_host)
 """
 DERIVED_TABLES = f"""
     regions AS (SELECT country, region, {TOTAL} FROM cities GROUP BY country, region),
     countries AS (SELECT country, {TOTAL} FROM regions GROUP BY country),
-    referrers AS (SELECT referrer_host, {TOTAL} FROM traffic GROUP BY referrer_host),
     device_types AS (SELECT device_type, {TOTAL} FROM traffic GROUP BY device_type),
     click_sources AS (SELECT click_source, {TOTAL} FROM traffic GROUP BY click_source)
 """
