@@ -60,7 +60,7 @@ test('exporting', async ({ app, page, member, t, capture }) => {
   await capture('transfer-exporting');
 
   releaseExport();
-  await app.getByText(t('errors.service_unavailable')).scrollIntoViewIfNeeded();
+  await expect(app.getByText(t('errors.service_unavailable'))).toBeInViewport();
   await capture('transfer-export-error');
 });
 

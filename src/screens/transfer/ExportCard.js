@@ -21,6 +21,8 @@ export function ExportCard() {
         {t('transfer.export.title')}
       </Text>
       <Text color="textSecondary">{t('transfer.export.description')}</Text>
+      {/* Below the button, the error would be off the screen on a small phone. */}
+      {linkExport.isError && <FieldError message={getErrorMessage(linkExport.error)} />}
       <Button
         variant="muted"
         icon={Share}
@@ -29,7 +31,6 @@ export function ExportCard() {
         isDisabled={!isOnline}
         onPress={() => linkExport.mutate()}
       />
-      {linkExport.isError && <FieldError message={getErrorMessage(linkExport.error)} />}
     </Card>
   );
 }
