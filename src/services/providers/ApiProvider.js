@@ -12,7 +12,7 @@ import { useSavedQueries } from './useSavedQueries';
 
 const ApiClientContext = createContext(null);
 
-function createClients({ config, network, crashReporter }, { token, clearSession }) {
+function createClients({ config, network, crashReporter }, { token, expireSession }) {
   const connectivity = createConnectivityMonitor(network);
   const apiClient = createApiClient({
     apiBaseUrl: config.apiBaseUrl,
@@ -21,7 +21,7 @@ function createClients({ config, network, crashReporter }, { token, clearSession
     onFailure: (error) => {
       connectivity.setServerReachable(!error.isOffline);
       if (error.status === 401 && token) {
-        clearSession();
+        expireSession();
       } else if (error.status >= 500 || error.code === 'unexpected') {
         crashReporter.recordError(error);
       }

@@ -14,6 +14,8 @@ import { useServices } from './ServicesProvider';
 import { useSettings } from './SettingsProvider';
 
 const SessionContext = createContext(null);
+/** The state after a 401: no token and no user, as with null, but Sign-in explains it. */
+const EXPIRED_SESSION = {};
 
 export function SessionProvider({ initialSession, children }) {
   const services = useServices();
@@ -28,13 +30,17 @@ export function SessionProvider({ initialSession, children }) {
       return;
     }
     storedSessionRef.current = session;
-    const storageUpdate = session
-      ? saveSession(services, session)
-      : Promise.all([removeSession(services), removeSavedQueries(services.storage)]);
-    storageUpdate.catch(services.crashReporter.recordError);
-  }, [services, session]);
+    const { recordError } = services.crashReporter;
+    if (session?.token) {
+      saveSession(services, session).catch(recordError);
+    } else {
+      removeSession(services).catch(recordError);
+      removeSavedQueries(services.storage).catch(recordError);
+      updateSettings({ lastClipboardUrl: null });
+    }
+  }, [services, session, updateSettings]);
 
-  // Both are bound to `token`, so a late reply to an earlier session changes nothing.
+  // These two are bound to `token`, so a late reply to an earlier session changes nothing.
   const setUser = useCallback(
     (update) =>
       setSession((current) => {
@@ -45,20 +51,29 @@ export function SessionProvider({ initialSession, children }) {
       }),
     [token],
   );
-  const clearSession = useCallback(() => {
-    setSession((current) => (current?.token === token ? null : current));
-    updateSettings({ lastClipboardUrl: null });
-  }, [token, updateSettings]);
+  const expireSession = useCallback(
+    () => setSession((current) => (current?.token === token ? EXPIRED_SESSION : current)),
+    [token],
+  );
 
   const value = useMemo(
-    () => ({ token, user: session?.user ?? null, startSession: setSession, setUser, clearSession }),
-    [token, session, setUser, clearSession],
+    () => ({
+      token,
+      user: session?.user ?? null,
+      hasSessionExpired: session === EXPIRED_SESSION,
+      startSession: setSession,
+      clearSession: () => setSession(null),
+      expireSession,
+      setUser,
+    }),
+    [token, session, expireSession, setUser],
   );
   return <SessionContext value={value}>{children}</SessionContext>;
 }
 
 /**
- * Returns the `user` (null for a guest), `startSession({token, user})` and `clearSession()`.
+ * Returns the `user` (null for a guest), `startSession({token, user})`, `clearSession()`, and
+ * `hasSessionExpired`, which is true from a 401 until the next sign-in.
  * To change the user or to sign out, use `useSetUser` and `useSignOut` in queries/me.js.
  */
 export function useSession() {
