@@ -35,6 +35,13 @@ test('Sign-in', async ({ app, page, member, t, capture }) => {
   await capture('sign-in-offline', { fullPage: true });
 });
 
+test('Sign-in after a revoked session', async ({ app, member, t, capture }) => {
+  await member.api.post('/api/auth/logout');
+  await app.open({ member });
+  await app.getByText(t('errors.unauthorized')).waitFor();
+  await capture('sign-in-session-ended');
+});
+
 test('Username', async ({ app, member, t, capture }) => {
   await app.open();
   await signIn(app, t, { ...member, email: `reservations.${member.email}` });

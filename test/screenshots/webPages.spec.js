@@ -37,6 +37,12 @@ for (const locale of ['en', 'es']) {
   });
 }
 
+test('unknown link on a desktop', async ({ page, server, capture }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(`${server.url}/unknown`);
+  await capture('page-not-found-desktop');
+});
+
 test('report page', async ({ page, server, capture }) => {
   await page.goto(`${server.url}/app/report?url=atajo.example/unknown`);
   await capture('page-report', { fullPage: true });

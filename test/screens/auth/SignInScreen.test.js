@@ -114,7 +114,7 @@ describe('with a provider', () => {
 
     await pressProvider(user, 'Apple');
 
-    expect(await screen.findByRole('heading', { name: 'Shorten' })).toBeOnTheScreen();
+    await screen.findByRole('heading', { name: 'Shorten' });
     expect(getRequestBodies(api, 'POST /auth/platform')).toEqual([
       {
         provider: 'apple',
@@ -161,6 +161,12 @@ describe('with a provider', () => {
 
     expect(await screen.findByText(/Sign in with its password/)).toBeOnTheScreen();
   });
+});
+
+test('a revoked session is explained', async () => {
+  await renderApp({ api: { 'GET /me': refuse(401, 'unauthorized') } });
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });
 
 test('Browse public links opens the public timeline', async () => {

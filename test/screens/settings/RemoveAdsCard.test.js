@@ -51,7 +51,7 @@ describe('buying', () => {
 
     await pressButton(user, BUY_LABEL);
 
-    expect(await screen.findByText('Confirming your purchase…')).toBeOnTheScreen();
+    await screen.findByText('Confirming your purchase…');
     expect(screen.queryByRole('button', { name: BUY_LABEL })).not.toBeOnTheScreen();
   });
 

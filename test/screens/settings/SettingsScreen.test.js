@@ -94,6 +94,14 @@ describe('Sign out', () => {
     expect(services.storage.items.has('savedQueries')).toBe(false);
   });
 
+  test('is not reported as an expired session', async () => {
+    const { user } = await renderApp({ route: 'Settings' });
+
+    await signOut(user);
+
+    expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen();
+  });
+
   test('keeps the session when it is cancelled', async () => {
     const { services, user } = await renderApp({ route: 'Settings' });
     await user.press(screen.getByText('Sign out'));
