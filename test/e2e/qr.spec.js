@@ -90,6 +90,28 @@ test('acceptance check 6: the shared PNG redirects to the destination', async ({
   expect(response.headers().location).toBe('https://example.com/menu');
 });
 
+test('an exported code redirects to a destination that is changed later', async ({
+  app,
+  page,
+  member,
+  request,
+}) => {
+  await app.open({ member });
+  await app.getByRole('textbox', { name: 'Long link' }).fill('example.com/autumn');
+  await app.getByRole('button', { name: 'Shorten', exact: true }).click();
+  await app.getByRole('button', { name: 'QR', exact: true }).click();
+  const { text } = await exportPng({ app, page });
+  const [link] = (await (await member.api.get('/api/links')).json()).items;
+  await app.navigate('EditLink', { linkId: link.id });
+
+  await app.getByRole('textbox', { name: 'Destination' }).fill('example.com/winter');
+  await app.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(async () => (await request.get(text, { maxRedirects: 0 })).headers().location)
+    .toBe('https://example.com/winter');
+});
+
 const EXPORT_CASES = [
   { colorScheme: 'light', urlLength: 'short', hasLogo: false },
   { colorScheme: 'dark', urlLength: 'long', hasLogo: false },
