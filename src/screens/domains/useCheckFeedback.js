@@ -31,12 +31,12 @@ export function useCheckFeedback(domain) {
     showToast(message, { icon: CircleDashed });
   }
 
-  return function reportResult({ checkFailure, isRouted, displayHostname }) {
+  return function reportResult({ checkFailure, isRouted }) {
     if (checkFailure) {
       reportFailure(t('domains.unverifiedToast'));
       AccessibilityInfo.announceForAccessibility(t(`domains.failure.${checkFailure}`));
     } else if (domain.status !== 'verified') {
-      reportSuccess(t('domains.verifiedToast', { hostname: displayHostname }), isRouted);
+      reportSuccess(t('domains.verifiedToast'), isRouted);
     } else if (isRouted) {
       reportSuccess(t('domains.routing.connected'), isRouted);
     } else {
