@@ -1,15 +1,12 @@
+import './actEnvironment';
+
 import { format } from 'node:util';
 
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 // Rendering the whole app is slow on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
-
-// Replies arrive between a test's steps, so their renders are wrapped here.
-notifyManager.setNotifyFunction((notify) => {
-  act(notify);
-});
 
 // The cache's garbage collection timers would keep Jest running for five minutes.
 function releaseTimer(timer) {
@@ -33,15 +30,10 @@ globalThis.setTimeout = (...values) => {
 };
 afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
 
-// Storage, animations and list measurements update state on timers that no test awaits.
-const IGNORED_MESSAGE_PATTERN = /not wrapped in act\(|not configured to support act\(/;
 let consoleMessages = [];
 
 function recordConsoleMessage(...values) {
-  const message = format(...values);
-  if (!IGNORED_MESSAGE_PATTERN.test(message)) {
-    consoleMessages.push(message);
-  }
+  consoleMessages.push(format(...values));
 }
 
 beforeEach(() => {
