@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { addBreakOpportunity } from '../../components/account/EmailAddress';
 import {
   hasUnconfirmedEmail,
   UnconfirmedEmailCard,
@@ -49,7 +50,7 @@ export function AccountScreen({ navigation }) {
         <ListRow
           icon={Mail}
           label={t('account.fields.email')}
-          description={email ?? t('account.notSet')}
+          description={email ? addBreakOpportunity(email) : t('account.notSet')}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         {/* A password signs in only together with an address. */}

@@ -27,7 +27,7 @@ test('the code changes the address on Account', async () => {
 
   await fillFields({ '6-digit code': '123456' });
 
-  expect(await screen.findByText(NEW_EMAIL)).toBeOnTheScreen();
+  expect(await screen.findByText(/^new.?@example\.com$/)).toBeOnTheScreen();
 });
 
 test('a taken address shows an error', async () => {
