@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
   inline: { paddingHorizontal: 0 },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CaptionLink } from '../../components/CaptionLink';
@@ -18,6 +18,7 @@ import { PurchaseNotice } from './PurchaseNotice';
 
 const BUSY_STATUSES = ['purchasing', 'restoring', 'verifying'];
 const ACTION_WIDTH = 80;
+const MIN_LABELS_WIDTH = 150;
 
 function AdFreePanel() {
   const { t } = useTranslation();
@@ -83,11 +84,12 @@ function OfferPanel() {
   const isOnline = useIsOnline();
   const { status, restore } = usePurchases();
   const productQuery = useRemoveAdsProduct();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <HeroPanel>
       <View style={styles.row}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}>
           <Text role="heading" variant="subtitle">
             {t('settings.removeAds.title')}
           </Text>
@@ -120,9 +122,9 @@ export function RemoveAdsCard() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABELS_WIDTH },
   terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   // The touch target extends beyond the line of text without making the line taller.
-  restore: { marginVertical: -spacing.md },
+  restore: { paddingVertical: spacing.md, marginVertical: -spacing.md },
   action: { minWidth: ACTION_WIDTH, minHeight: sizes.touchTarget },
 });
