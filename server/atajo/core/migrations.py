@@ -15,16 +15,24 @@ def create_alembic_config(connection: Connection) -> Config:
 
 
 def upgrade_database(engine: Engine) -> None:
-    with engine.begin() as connection:
-        acquire_lock(connection, AdvisoryLock.MIGRATION)
-        command.upgrade(create_alembic_config(connection), "head")
+    """Commit each revision separately, so that none holds the table locks of an earlier one."""
+    while True:
+        with engine.begin() as connection:
+            acquire_lock(connection, AdvisoryLock.MIGRATION)
+            if not has_pending_revision(connection):
+                return
+            command.upgrade(create_alembic_config(connection), "+1")
 
 
 def require_current_schema(engine: Engine) -> None:
-    """A revision that this release does not know is newer, as during a rolling upgrade."""
     with engine.connect() as connection:
-        revision = MigrationContext.configure(connection).get_current_revision()
-        scripts = ScriptDirectory.from_config(create_alembic_config(connection))
-    older_revisions = {script.down_revision for script in scripts.walk_revisions()}
-    if revision in older_revisions:
-        raise UnavailableError("migration_required", "The schema is outdated; run `atajo migrate`.")
+        if has_pending_revision(connection):
+            message = "The schema is outdated; run `atajo migrate`."
+            raise UnavailableError("migration_required", message)
+
+
+def has_pending_revision(connection: Connection) -> bool:
+    """A revision that this release does not know is newer, as during a rolling upgrade."""
+    revision = MigrationContext.configure(connection).get_current_revision()
+    scripts = ScriptDirectory.from_config(create_alembic_config(connection))
+    return any(script.down_revision == revision for script in scripts.walk_revisions())

@@ -10,7 +10,9 @@ from atajo.models import load_metadata
 
 
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=load_metadata())
+    context.configure(
+        connection=connection, target_metadata=load_metadata(), transaction_per_migration=True
+    )
     with context.begin_transaction():
         context.run_migrations()
 
