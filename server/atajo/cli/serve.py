@@ -10,6 +10,7 @@ import uvicorn
 from atajo.cli.environment import open_migrated_context
 from atajo.core.logging_config import configure_logging
 from atajo.core.metrics import MULTIPROCESS_DIRECTORY_VARIABLE
+from atajo.core.service_hosts import record_service_host
 from atajo.worker import create_scheduler
 
 commands = typer.Typer()
@@ -34,7 +35,9 @@ def run_server(
     host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
 ) -> None:
     """Serve the API, the redirects and the web pages."""
-    with open_migrated_context() as context:
+    with open_migrated_context() as context, context.open_session() as session:
+        # Each process repeats this at start-up, where a refusal would print a traceback.
+        record_service_host(session, context.settings.default_hostname)
         forwarded_allow_ips = context.settings.forwarded_allow_ips
     with ExitStack() as stack:
         if workers > 1:

@@ -22,6 +22,20 @@ def test_serve_names_a_missing_setting(database_url, name):
     assert f"{name}: Field required" in result.stderr.decode()
 
 
+def test_serve_refuses_a_short_base_url_on_a_member_domain(
+    run_command, session, settings, member, monkeypatch
+):
+    monkeypatch.setattr("uvicorn.run", lambda *arguments, **options: None)
+    create_link(session, member, domain=settings.default_hostname)
+
+    result = run_command("serve")
+
+    assert (result.exit_code, result.stderr) == (
+        1,
+        "SHORT_BASE_URL names atajo.example, a member's domain with links. Use another host.\n",
+    )
+
+
 def test_metrics_are_the_total_of_all_workers(database_url, session, member):
     link = create_link(session, member)
     environment = build_environment(database_url, METRICS_TOKEN=METRICS_TOKEN)

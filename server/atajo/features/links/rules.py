@@ -3,11 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import exists
 from sqlmodel import Session, col, select
 
 from atajo.core.clock import get_current_time
 from atajo.core.errors import InvalidInputError
 from atajo.models.domain import Domain
+from atajo.models.service_host import ServiceHost
 from atajo.models.user import User
 
 
@@ -31,5 +33,7 @@ def lock_usable_domains(session: Session, owner_id: UUID) -> set[str]:
         Domain.owner_id == owner_id,
         col(Domain.verified_at).is_not(None),
         col(Domain.suspended_at).is_(None),
+        # A host that SHORT_BASE_URL has named serves only the default domain's links.
+        ~exists().where(col(ServiceHost.hostname) == Domain.hostname),
     )
     return set(session.exec(statement.with_for_update(read=True, key_share=True)))
