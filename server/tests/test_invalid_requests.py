@@ -2,6 +2,7 @@
 
 import json
 import re
+from base64 import urlsafe_b64encode
 
 import pytest
 
@@ -15,7 +16,21 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 BAD_TEXTS = ["a\0b", "\ud800", "x" * 5000]
 BAD_VALUES = [*BAD_TEXTS, *([text] for text in BAD_TEXTS), 10**30, -1, 1e308, {}, None]
 BAD_IDS = ["%00", "%FF", "-1", "1.5", "9" * 30]
-BAD_CURSORS = ["\0", "é", "e30=", "WyJcdTAwMDAiLDFd", "Wzk5OTk5OTk5OTk5OTk5OTk5OTk5LDFd"]
+BAD_CURSOR_KEYS = [
+    {},
+    ["\0", 1],
+    [10**20, 1],
+    *(
+        [time, row_id]
+        for time in ("2027-01-01T00:00:00", "0001-01-01T00:00:00+05:00")
+        for row_id in (1, "00000000-0000-0000-0000-000000000001")
+    ),
+]
+BAD_CURSORS = [
+    "\0",
+    "é",
+    *(urlsafe_b64encode(json.dumps(key).encode()).decode() for key in BAD_CURSOR_KEYS),
+]
 FORM_PATHS = ["/app/report", "/app/delete-account", "/app/delete-account/confirm"]
 # Values that pass validation, so that the one bad field reaches the code behind it.
 VALID_FIELDS = {

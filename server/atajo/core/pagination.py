@@ -3,11 +3,12 @@
 import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import UTC
 from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import TypeAdapter
+from pydantic import AfterValidator, AwareDatetime, TypeAdapter
 from sqlalchemy import bindparam, tuple_
 from sqlmodel import Session
 from sqlmodel.sql.expression import Select, SelectOfScalar
@@ -20,6 +21,9 @@ MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT")
+
+# A time in a sort key. The conversion raises OverflowError for one that UTC cannot represent.
+CursorTime = Annotated[AwareDatetime, AfterValidator(lambda time: time.astimezone(UTC))]
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -60,13 +64,13 @@ class Keyset:
     def decode_cursor(self, cursor: str) -> tuple[Any, ...]:
         try:
             return self.key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
-        except ValueError as error:
+        except (ValueError, OverflowError) as error:
             raise InvalidInputError(
                 "invalid_cursor", "cursor is not a nextCursor of this list.", {"field": "cursor"}
             ) from error
 
 
-@lru_cache(maxsize=64)
+@lru_cache
 def build_page_statement(statement: Any, keyset: Keyset, has_cursor: bool) -> Any:
     """Cached, because SQLAlchemy takes longer to prepare a new statement than to run a page."""
     if has_cursor:
@@ -88,7 +92,8 @@ def select_page(
 ) -> tuple[Sequence[RowT], str | None]:
     """Return one page of `statement` and the cursor of the next page, if there is one.
 
-    `parameters` are the values of the statement's named `bindparam`s.
+    Pass the same `statement` object on every call, since the cache compares it by identity.
+    `parameters` are the values of its named `bindparam`s.
     """
     key = keyset.decode_cursor(page_request.cursor) if page_request.cursor else ()
     parameters |= {f"cursor_{index}": value for index, value in enumerate(key)}

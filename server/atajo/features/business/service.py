@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from atajo.core.errors import InvalidInputError, NotFoundError
@@ -16,6 +17,9 @@ from atajo.models.user import User
 
 ECUADOR = "EC"
 REQUEST_LIMIT = RateLimit("business request", 10, timedelta(days=1))
+SELECT_MEMBER_REQUESTS = select(BusinessRequest).where(
+    col(BusinessRequest.user_id) == bindparam("user_id")
+)
 KEYSET = Keyset([BusinessRequest.id], tuple[int], lambda request: (request.id,))
 
 
@@ -58,8 +62,9 @@ def require_line(text: str, field: str) -> str:
 def list_member_requests(
     session: Session, user: User, page_request: PageRequest
 ) -> Page[BusinessRequestResponse]:
-    statement = select(BusinessRequest).where(BusinessRequest.user_id == user.id)
-    requests, next_cursor = select_page(session, statement, KEYSET, page_request)
+    requests, next_cursor = select_page(
+        session, SELECT_MEMBER_REQUESTS, KEYSET, page_request, user_id=user.id
+    )
     items = [BusinessRequestResponse.model_validate(request) for request in requests]
     return Page(items=items, next_cursor=next_cursor)
 

@@ -1,6 +1,5 @@
 """Reads of one member's links."""
 
-from datetime import datetime
 from functools import lru_cache
 from operator import attrgetter
 from typing import Any
@@ -11,7 +10,7 @@ from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from atajo.core.errors import NotFoundError
-from atajo.core.pagination import Keyset, Page, PageRequest, select_page
+from atajo.core.pagination import CursorTime, Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
 from atajo.core.text import collapse_whitespace
 from atajo.features.links.schemas import LinkResponse, LinkSort, TagResponse
@@ -26,7 +25,7 @@ OWNER_ID: ColumnElement[UUID] = bindparam("owner_id")
 
 KEYSETS = {
     LinkSort.NEWEST: Keyset(
-        [Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id")
+        [Link.created_at, Link.id], tuple[CursorTime, int], attrgetter("created_at", "id")
     ),
     LinkSort.CLICKS: Keyset(
         [LinkCounter.click_count, LinkCounter.link_id], tuple[int, int], attrgetter("clicks", "id")

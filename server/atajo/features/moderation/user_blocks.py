@@ -1,19 +1,26 @@
-from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
 
 from atajo.core.errors import InvalidInputError
-from atajo.core.pagination import Keyset, Page, PageRequest, select_page
+from atajo.core.pagination import CursorTime, Keyset, Page, PageRequest, select_page
 from atajo.features.moderation.schemas import BlockResponse
 from atajo.features.posts.service import get_public_user, get_user_by_username
 from atajo.models.moderation import UserBlock
 from atajo.models.user import User
 
+SELECT_BLOCKS = (
+    select(UserBlock, col(User.username))
+    .join(User, col(User.id) == UserBlock.blocked_user_id)
+    .where(
+        col(UserBlock.user_id) == bindparam("user_id"), col(User.deletion_requested_at).is_(None)
+    )
+)
 KEYSET = Keyset(
     [UserBlock.created_at, UserBlock.blocked_user_id],
-    tuple[datetime, UUID],
+    tuple[CursorTime, UUID],
     lambda row: (row[0].created_at, row[0].blocked_user_id),
 )
 
@@ -39,11 +46,6 @@ def unblock_user(session: Session, user: User, username: str) -> None:
 
 
 def list_blocks(session: Session, user: User, page_request: PageRequest) -> Page[BlockResponse]:
-    statement = (
-        select(UserBlock, col(User.username))
-        .join(User, col(User.id) == UserBlock.blocked_user_id)
-        .where(UserBlock.user_id == user.id, col(User.deletion_requested_at).is_(None))
-    )
-    rows, next_cursor = select_page(session, statement, KEYSET, page_request)
+    rows, next_cursor = select_page(session, SELECT_BLOCKS, KEYSET, page_request, user_id=user.id)
     items = [BlockResponse(username=name, created_at=block.created_at) for block, name in rows]
     return Page(items=items, next_cursor=next_cursor)

@@ -1,4 +1,3 @@
-from datetime import datetime
 from operator import attrgetter
 from typing import Any
 
@@ -7,7 +6,7 @@ from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from atajo.core.errors import NotFoundError
-from atajo.core.pagination import Keyset, Page, PageRequest, select_page
+from atajo.core.pagination import CursorTime, Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
 from atajo.features.links.availability import IS_AVAILABLE, select_owner_column
 from atajo.features.links.views import build_response_fields
@@ -34,8 +33,9 @@ SELECT_VISIBLE_POSTS = SELECT_POSTS.where(
         col(UserBlock.blocked_user_id) == Link.owner_id,
     )
 )
+SELECT_AUTHOR_POSTS = SELECT_VISIBLE_POSTS.where(col(Link.owner_id) == bindparam("author_id"))
 KEYSET = Keyset(
-    [Link.published_at, Link.id], tuple[datetime, int], attrgetter("published_at", "id")
+    [Link.published_at, Link.id], tuple[CursorTime, int], attrgetter("published_at", "id")
 )
 
 
@@ -46,11 +46,14 @@ def list_posts(
     page_request: PageRequest,
     author: User | None = None,
 ) -> Page[PostResponse]:
-    statement = SELECT_VISIBLE_POSTS
-    if author is not None:
-        statement = statement.where(Link.owner_id == author.id)
-    viewer_id = viewer.id if viewer else None
-    rows, next_cursor = select_page(session, statement, KEYSET, page_request, viewer_id=viewer_id)
+    rows, next_cursor = select_page(
+        session,
+        SELECT_AUTHOR_POSTS if author else SELECT_VISIBLE_POSTS,
+        KEYSET,
+        page_request,
+        viewer_id=viewer.id if viewer else None,
+        author_id=author.id if author else None,
+    )
     return Page(items=[build_post_response(settings, row) for row in rows], next_cursor=next_cursor)
 
 

@@ -4,7 +4,6 @@ import csv
 import io
 from collections.abc import Iterable
 from datetime import datetime, timedelta
-from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -12,11 +11,11 @@ from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from atajo.core.clock import get_current_time
-from atajo.core.pagination import Keyset, PageRequest, select_page
+from atajo.core.pagination import PageRequest, select_page
 from atajo.core.settings import Settings
 from atajo.features.links.availability import UNAVAILABLE_REASON
-from atajo.features.links.queries import match_owned_links
-from atajo.features.links.schemas import LinkStatus
+from atajo.features.links.queries import KEYSETS, OWNER_ID, match_owned_links
+from atajo.features.links.schemas import LinkSort, LinkStatus
 from atajo.features.links.short_urls import build_short_url
 from atajo.features.transfer.csv_cells import escape_cell
 from atajo.models.click import DailyClicks
@@ -51,7 +50,7 @@ SELECT_EXPORT_ROWS: Select[tuple[Any, ...]] = Select(
     col(Link.expires_at),
     col(Link.fallback_url),
 ).join(LinkCounter)
-KEYSET = Keyset([Link.created_at, Link.id], tuple[datetime, int], attrgetter("created_at", "id"))
+SELECT_OWNED_ROWS = SELECT_EXPORT_ROWS.where(match_owned_links(OWNER_ID))
 
 
 def format_rows(rows: Iterable[Iterable[object]]) -> str:
@@ -68,9 +67,9 @@ def export_link_page(
     session: Session, settings: Settings, owner_id: UUID, cursor: str | None
 ) -> tuple[str, str | None]:
     """Return the CSV text of one page of links and the cursor of the next page."""
-    statement = SELECT_EXPORT_ROWS.where(match_owned_links(owner_id))
+    page_request = PageRequest(cursor, EXPORT_PAGE_SIZE)
     rows, next_cursor = select_page(
-        session, statement, KEYSET, PageRequest(cursor, EXPORT_PAGE_SIZE)
+        session, SELECT_OWNED_ROWS, KEYSETS[LinkSort.NEWEST], page_request, owner_id=owner_id
     )
     return format_rows(build_link_cells(settings, row) for row in rows), next_cursor
 

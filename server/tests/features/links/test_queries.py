@@ -37,6 +37,19 @@ def test_pages_cover_links_with_equal_sort_keys_once(member_client, session, mem
     assert list_all_ids(member_client, sort=sort, limit=2) == [link.id for link in links[::-1]]
 
 
+@pytest.mark.parametrize("sort", ["newest", "clicks"])
+@pytest.mark.parametrize("match_count", [2, 5], ids=["rare search", "common search"])
+def test_pages_cover_the_links_that_match_a_search_and_a_tag(
+    member_client, session, member, sort, match_count
+):
+    links = [create_link(session, member, title="Menu", tags=["print"]) for _ in range(match_count)]
+    create_link(session, member, title="Offer", tags=["print"])
+
+    ids = list_all_ids(member_client, search="menu", tag="print", sort=sort, limit=1)
+
+    assert ids == [link.id for link in links[::-1]]
+
+
 def test_list_omits_deleted_links(list_slugs, session, member):
     create_link(session, member, deleted_at=NOW)
 
@@ -69,7 +82,7 @@ def test_tags_are_listed_by_use(member_client, session, member):
     create_link(session, member, tags=["menu", "print"])
     create_link(session, member, tags=["print"])
     create_link(session, member, tags=["deleted"], deleted_at=NOW)
-    create_link(session, create_user(session), tags=["foreign"])
+    create_link(session, create_user(session), tags=["other member"])
 
     assert member_client.get("/api/tags").json()["items"] == [
         {"name": "print", "linkCount": 2},
