@@ -127,6 +127,19 @@ def test_suspension_stops_the_previous_owners_links(transfer_domain, run_command
     assert client.get(SHORT_URL).status_code == 410
 
 
+def test_restore_applies_to_a_released_claim_whose_links_are_deleted(
+    run_command, client, session, domain, link, previous_owner_headers
+):
+    run_command("release-domain", HOSTNAME)
+    run_command("suspend-domain", HOSTNAME)
+    client.delete(f"/api/links/{link.id}", headers=previous_owner_headers)
+
+    run_command("restore-domain", HOSTNAME)
+
+    session.refresh(domain)
+    assert domain.suspended_at is None
+
+
 def test_release_refuses_a_suspended_domain(run_command):
     run_command("suspend-domain", HOSTNAME)
 

@@ -1,6 +1,6 @@
 """What operators do to domains."""
 
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from atajo.core.clock import get_current_time
 from atajo.core.errors import ConflictError, NotFoundError
@@ -11,11 +11,16 @@ from atajo.features.domains.service import (
     generate_verify_token,
     list_serving_domains,
 )
+from atajo.models.domain import Domain
 
 
 def set_domain_suspended(session: Session, hostname_text: str, is_suspended: bool) -> None:
     hostname = parse_web_address(hostname_text, "hostname").hostname
-    domains = list_serving_domains(session, hostname)
+    # A released claim can lose its last link during its suspension.
+    suspended_domains = session.exec(
+        select(Domain).where(Domain.hostname == hostname, col(Domain.suspended_at).is_not(None))
+    ).all()
+    domains = [*list_serving_domains(session, hostname), *suspended_domains]
     if not domains:
         raise create_unverified_error(hostname)
     for domain in domains:
