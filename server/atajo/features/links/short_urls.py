@@ -1,6 +1,6 @@
 """Converts between a link's (domain, slug) and its short URL."""
 
-from urllib.parse import unquote, urlsplit
+from urllib.parse import unquote
 
 from sqlmodel import Session
 
@@ -9,7 +9,7 @@ from atajo.core.urls import PADDING, WebAddress
 from atajo.models.link import DEFAULT_DOMAIN
 from atajo.models.service_host import ServiceHost
 
-# A short URL in a sentence picks up its punctuation and, in Persian text, direction marks.
+# A short URL in a sentence is followed by punctuation and, in Persian text, direction marks.
 # No slug contains these characters.
 TRAILING_PUNCTUATION = "/.,;:!?)]}>\"'*`|~»”’…。，、）！？،؛؟।" + PADDING  # noqa: RUF001
 
@@ -30,4 +30,5 @@ def get_path_slug(path: str) -> str:
 def resolve_short_url(session: Session, address: WebAddress) -> tuple[str, str]:
     """Return the (domain, slug) that `address` would name if it were a short URL."""
     domain = DEFAULT_DOMAIN if session.get(ServiceHost, address.hostname) else address.hostname
-    return domain, get_path_slug(unquote(urlsplit(address.url).path))
+    # PostgreSQL refuses a NUL in text, so it stays encoded.
+    return domain, get_path_slug(unquote(address.path).replace("\0", "%00"))
