@@ -47,11 +47,13 @@ def register_error_handlers(app: FastAPI) -> None:
 
 async def handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
+    headers = exception.headers if isinstance(exception, HTTPException) else error.headers
     if is_page_request(request):
         is_server_error = error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
         notice_name = "unavailable" if is_server_error else "not_found"
-        return render_notice(await get_request_locale(request), notice_name, error.status_code)
-    headers = exception.headers if isinstance(exception, HTTPException) else error.headers
+        page = render_notice(await get_request_locale(request), notice_name, error.status_code)
+        page.headers.update(headers or {})
+        return page
     body = ErrorResponse(code=error.code, message=error.message, details=error.details)
     return JSONResponse(body.model_dump(), error.status_code, headers)
 

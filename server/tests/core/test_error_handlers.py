@@ -17,5 +17,11 @@ def test_form_submitted_during_an_outage_shows_the_unavailable_page(app, client)
     assert "Try again in a moment." in response.text
 
 
+def test_error_page_keeps_the_headers_of_the_error(client):
+    response = client.get("/app/delete-account/confirm", headers=BROWSER_HEADERS)
+
+    assert (response.status_code, response.headers.get("allow")) == (405, "POST")
+
+
 def test_api_error_is_json_for_a_browser_too(client):
     assert client.get("/api/missing", headers=BROWSER_HEADERS).json()["code"] == "not_found"
