@@ -30,7 +30,7 @@ class AppContext:
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
-    # The default work_mem spills the statistics to disk, and JIT compilation outlasts our queries.
+    # The default work_mem spills the statistics to disk, and JIT compilation outlasts any query.
     set_connection_parameters(engine, work_mem="64MB", jit="off")
     autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     return AppContext(settings, adapters, engine, autocommit_engine)

@@ -4,7 +4,7 @@ import psycopg
 from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make_url, select
 
 DATABASE_TIMEOUT_SECONDS = 2
-# Without the TCP options, a statement waits for many minutes when the database host disappears.
+# Without the TCP options, a statement waits for many minutes for an unreachable database host.
 CONNECTION_OPTIONS = {
     "connect_timeout": DATABASE_TIMEOUT_SECONDS,
     "keepalives_idle": 2,

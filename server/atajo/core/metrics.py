@@ -1,6 +1,6 @@
 """Prometheus metrics. With several workers, each writes to PROMETHEUS_MULTIPROC_DIR.
 
-There are only counters and histograms, whose sums stay right when a worker dies.
+There are only counters and histograms, whose sums stay correct when a worker exits.
 """
 
 import os

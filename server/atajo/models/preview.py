@@ -22,7 +22,7 @@ class Thumbnail(SQLModel, table=True):
 
 
 class DestinationCheck(PendingWork, table=True):
-    """The daily check of a recently clicked link."""
+    """The daily check of a recently clicked or broken link."""
 
     __tablename__ = "destination_checks"
 

@@ -21,7 +21,7 @@ def deployment(shared_deployment, database_url):
 
 
 @pytest.mark.parametrize("apply_change", CHANGES)
-def test_every_server_obeys_a_change_to_a_cached_link(deployment, link, apply_change):
+def test_every_server_applies_a_change_to_a_cached_link(deployment, link, apply_change):
     assert deployment.list_locations(link) == [DESTINATION_URL] * 2
 
     apply_change(deployment, link)

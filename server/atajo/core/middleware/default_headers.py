@@ -2,7 +2,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
-# Without includeSubDomains, because a customer's other hosts are not ours to decide for.
+# Without includeSubDomains, which would also apply to the subdomains of a member's domain.
 HTTPS_HEADERS = {**DEFAULT_HEADERS, "Strict-Transport-Security": "max-age=31536000"}
 
 

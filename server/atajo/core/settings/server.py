@@ -13,5 +13,5 @@ class ServerSettings(BaseSettings):
     geoip_auto_update: bool = True
     metrics_token: Annotated[SecretStr, Field(min_length=16)] | None = None
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
-    # The proxies whose X-Forwarded-For is believed: addresses and networks, comma-separated.
+    # The proxies whose X-Forwarded-For is trusted: addresses and networks, comma-separated.
     forwarded_allow_ips: str = "127.0.0.1,::1"

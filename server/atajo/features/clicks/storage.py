@@ -1,6 +1,6 @@
 """Stores a batch of clicks in one transaction of three statements.
 
-Batches travel as JSON, which Python encodes several times faster than psycopg encodes arrays.
+Batches are sent as JSON, which Python encodes several times faster than psycopg encodes arrays.
 """
 
 from collections.abc import Sequence
@@ -21,7 +21,7 @@ LOCK_COUNTERS = text("""
     ORDER BY link_id FOR NO KEY UPDATE
 """)
 
-# OFFSET 0 keeps one index probe per pair, whatever the planner believes about the table's size.
+# OFFSET 0 keeps one index probe per pair, whatever the planner's row estimate.
 SELECT_STORED_CLICKS = text("""
     SELECT stored.* FROM jsonb_array_elements(:minute_devices) AS pair, LATERAL (
         SELECT device_hash, CAST(extract(epoch FROM clicked_at) * 1000 AS bigint) FROM clicks

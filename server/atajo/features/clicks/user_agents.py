@@ -8,7 +8,7 @@ from atajo.models.click import DeviceType
 # A browser starts with one of these products, then its platform in parentheses.
 BROWSER_PREFIX = re.compile(r"(mozilla|opera|ucweb)/[\d.]+ ?\(")
 
-# A browser names its rendering engine. Scripts that only borrow "Mozilla/5.0" do not.
+# A browser names its rendering engine. Scripts that only copy "Mozilla/5.0" do not.
 ENGINE_TOKEN = re.compile(r"webkit|gecko|trident|msie|presto|opera m|ucbrowser|konqueror")
 
 AUTOMATION_TOKEN = re.compile(

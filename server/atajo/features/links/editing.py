@@ -72,7 +72,7 @@ def change_fallback(session: Session, link: Link, url: str | None) -> None:
 
 
 def change_title(session: Session, link: Link, title: str | None) -> None:
-    """Clearing the title brings back the destination page's own."""
+    """Clearing a custom title requests the title of the destination page."""
     custom_title = normalize_title(title)
     if custom_title is None and not link.is_custom_title:
         return

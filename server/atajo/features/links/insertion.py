@@ -1,4 +1,4 @@
-"""Inserts links with their counters and preview requests, one at a time or by the thousand."""
+"""Inserts links in batches, with their counters and preview requests."""
 
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
@@ -14,7 +14,7 @@ from atajo.models.link import DEFAULT_DOMAIN
 
 MAX_SLUG_RETRY_COUNT = 5
 
-# The rows travel as one JSON parameter: binding each value would take longer than inserting it.
+# The rows are one JSON parameter: binding each value would take longer than inserting it.
 INSERT_LINKS = text("""
     WITH new_links AS (
         INSERT INTO links (

@@ -1,4 +1,4 @@
-"""What a copied, scanned or pasted URL already is to a member."""
+"""Finds the member's link whose short URL or destination is a given URL."""
 
 from typing import Any
 from uuid import UUID

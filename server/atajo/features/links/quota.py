@@ -1,4 +1,4 @@
-"""The daily limit on new links. Deleting a link does not give its share back."""
+"""The daily limit on new links. A deleted link still counts."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -81,7 +81,7 @@ def build_search_filter(session: Session, owner_id: UUID, search: str) -> Search
         "domain": domain,
         "slug": slug,
     }
-    # The sample spares a common search the index, whose time grows with the match count.
+    # A common search skips the index, whose time grows with the match count.
     sample_matches = session.exec(SELECT_SAMPLE_MATCHES, params=parameters).all()
     if len(sample_matches) < COMMON_SAMPLE_MATCH_COUNT:
         id_parameters = parameters | {"max_count": MAX_RARE_MATCH_COUNT + 1}

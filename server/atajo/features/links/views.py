@@ -1,4 +1,4 @@
-"""A link as its owner sees it."""
+"""Builds the `LinkResponse` of a link."""
 
 from datetime import timedelta
 from typing import Any

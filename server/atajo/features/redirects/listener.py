@@ -54,7 +54,7 @@ class ChangeListener:
             await self.refresh_service_hosts(connection)
 
     async def refresh_service_hosts(self, connection: psycopg.AsyncConnection) -> None:
-        """This query is also the probe: a dead connection is as silent as an idle one."""
+        """This query is also the probe: only a write detects a broken connection."""
         rows = await fetch_rows(connection, "SELECT hostname FROM service_hosts")
         self.cache.service_hosts = frozenset(hostname for (hostname,) in rows)
 

@@ -1,4 +1,4 @@
-"""What a visitor gets in place of a redirect."""
+"""The pages that answer a request that is not redirected."""
 
 from typing import NamedTuple
 
@@ -8,7 +8,7 @@ from starlette.responses import PlainTextResponse, Response
 from atajo.core.pages import get_request_locale, render_notice
 from atajo.features.links.availability import UnavailableReason
 
-# Link previewers obey this file too, so short links stay allowed.
+# Link previewers follow this file too, so short links stay allowed.
 ROBOTS_TEXT = "User-agent: *\nDisallow: /api/\nDisallow: /app/thumbnails/\n"
 
 

@@ -41,7 +41,7 @@ class RedirectTarget(NamedTuple):
 def compile_target_statement() -> Compiled:
     """The text is the same for any number of keys, so psycopg prepares it.
 
-    LIMIT keeps one index probe per key, whatever the planner believes about the table's size.
+    LIMIT keeps one index probe per key, whatever the planner's row estimate.
     """
     keys = func.json_array_elements_text(bindparam("keys", type_=JSON)).table_valued("value")
     link = (

@@ -35,12 +35,16 @@ def link(session, member):
 
 @pytest.mark.parametrize(("offsets", "expected_count"), DUPLICATE_CASES)
 def test_store_clicks_drops_duplicates_within_a_batch(engine, link, offsets, expected_count):
-    assert store_clicks(engine, [build_click(link, s) for s in offsets]) == expected_count
+    clicks = [build_click(link, seconds) for seconds in offsets]
+
+    assert store_clicks(engine, clicks) == expected_count
 
 
 @pytest.mark.parametrize(("offsets", "expected_count"), DUPLICATE_CASES)
 def test_store_clicks_drops_duplicates_across_batches(engine, link, offsets, expected_count):
-    assert sum(store_clicks(engine, [build_click(link, s)]) for s in offsets) == expected_count
+    batches = [[build_click(link, seconds)] for seconds in offsets]
+
+    assert sum(store_clicks(engine, batch) for batch in batches) == expected_count
 
 
 def test_store_clicks_does_not_compare_with_a_dropped_click(engine, link):
@@ -97,8 +101,9 @@ def test_store_clicks_keys_locations_by_country_region_and_city(engine, session,
     create_ip_range(session, "192.0.2.1", "192.0.2.1", "AR", "Córdoba", "Córdoba")
     create_ip_range(session, "192.0.2.2", "192.0.2.2", "ES", "Andalusia", "Córdoba")
     addresses = ["192.0.2.1", "192.0.2.2", "192.0.2.3"]
+    clicks = [build_click(link, device=address, ip_address=address) for address in addresses]
 
-    store_clicks(engine, [build_click(link, device=a, ip_address=a) for a in addresses])
+    store_clicks(engine, clicks)
 
     columns = (LocationClicks.country, LocationClicks.region, LocationClicks.city)
     assert session.exec(select(*columns).order_by(*columns)).all() == [

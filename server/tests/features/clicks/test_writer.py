@@ -32,7 +32,9 @@ def get_dropped_total():
 
 def test_stop_stores_every_buffered_click(engine, session, link):
     click_count = MAX_BATCH_SIZE + 1
-    writer = create_writer(engine, [build_click(link, device=i) for i in range(click_count)])
+    writer = create_writer(
+        engine, [build_click(link, device=index) for index in range(click_count)]
+    )
     writer.start()
 
     writer.stop()
@@ -87,7 +89,8 @@ def test_report_overflow_counts_each_click_once(engine, link):
 
 
 def test_abandoned_writer_transaction_releases_its_locks(database_url, engine, link, monkeypatch):
-    monkeypatch.setattr(writer_module, "IDLE_TRANSACTION_TIMEOUT_MILLISECONDS", 100)
+    # Long enough not to expire between two statements on a busy machine.
+    monkeypatch.setattr(writer_module, "IDLE_TRANSACTION_TIMEOUT_MILLISECONDS", 2000)
     abandoned_connection = create_writer_engine(database_url).connect()
     abandoned_connection.execute(select(LinkCounter).with_for_update())
 

@@ -6,11 +6,8 @@ import pytest
 
 from atajo.core.clock import get_current_time, to_epoch_milliseconds
 from atajo.features.links import insertion
+from tests.accounts import get_error
 from tests.factories import create_link, create_user, create_verified_domain, save_row
-
-
-def get_failure(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_create_link_returns_private_active_link(post_link):
@@ -75,7 +72,7 @@ def test_create_link_stores_options(post_link):
 def test_create_link_names_invalid_field(post_link, fields, expected_code, expected_field):
     response = post_link(**fields)
 
-    assert get_failure(response) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
     assert response.json()["details"]["field"] == expected_field
 
 
@@ -83,13 +80,13 @@ def test_publishing_needs_username(post_link, session, member):
     member.username = None
     save_row(session, member)
 
-    assert get_failure(post_link(isPublic=True)) == (422, "username_required")
+    assert get_error(post_link(isPublic=True)) == (422, "username_required")
 
 
 def test_create_link_rejects_duplicate_slug(post_link, session):
     create_link(session, create_user(session), slug="promo2025")
 
-    assert get_failure(post_link(slug="promo2025")) == (409, "slug_taken")
+    assert get_error(post_link(slug="promo2025")) == (409, "slug_taken")
 
 
 def test_slugs_are_case_sensitive(post_link):
@@ -101,7 +98,7 @@ def test_slugs_are_case_sensitive(post_link):
 def test_slug_of_deleted_link_is_never_reused(post_link, member_client):
     member_client.delete(f"/api/links/{post_link(slug='menu').json()['id']}")
 
-    assert get_failure(post_link(slug="menu")) == (409, "slug_taken")
+    assert get_error(post_link(slug="menu")) == (409, "slug_taken")
 
 
 @pytest.mark.parametrize(("collision_count", "expected_status"), [(5, 201), (6, 503)])
@@ -139,14 +136,14 @@ def test_same_slug_on_two_domains_is_two_links(post_link, session, member):
 def test_create_link_rejects_domain_of_another_member(post_link, session):
     create_verified_domain(session, create_user(session), "go.example.com")
 
-    assert get_failure(post_link(domain="go.example.com")) == (422, "domain_not_verified")
+    assert get_error(post_link(domain="go.example.com")) == (422, "domain_not_verified")
 
 
 @pytest.mark.parametrize("columns", [{"verified_at": None}, {"suspended_at": get_current_time()}])
 def test_create_link_rejects_unusable_domain(post_link, session, member, columns):
     create_verified_domain(session, member, "go.example.com", **columns)
 
-    assert get_failure(post_link(domain="go.example.com")) == (422, "domain_not_verified")
+    assert get_error(post_link(domain="go.example.com")) == (422, "domain_not_verified")
 
 
 def test_repeated_idempotency_key_returns_first_link(post_link):

@@ -1,5 +1,6 @@
 import pytest
 
+from atajo.core.clock import get_current_time
 from atajo.features.links import search as search_module
 from tests.factories import create_link, create_user
 
@@ -42,6 +43,12 @@ def test_search_without_match_is_empty(list_slugs, search):
 
 def test_search_ignores_links_of_other_members(session, list_slugs):
     create_link(session, create_user(session), title="Bakery")
+
+    assert list_slugs(search="bakery") == []
+
+
+def test_search_omits_deleted_links(session, member, list_slugs):
+    create_link(session, member, title="Bakery", deleted_at=get_current_time())
 
     assert list_slugs(search="bakery") == []
 

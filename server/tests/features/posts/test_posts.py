@@ -4,6 +4,7 @@ import pytest
 
 from atajo.core.clock import get_current_time
 from atajo.models.moderation import BlockedHost
+from tests.accounts import get_error
 from tests.factories import create_link, create_user, create_verified_domain, save_row
 from tests.features.posts.factories import create_post, get_item_ids
 
@@ -55,7 +56,7 @@ def test_profile_omits_unavailable_post(client):
 def test_get_post_answers_404_for_unavailable_post(client, hidden_post):
     response = client.get(f"/api/posts/{hidden_post.id}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "post_not_found")
+    assert get_error(response) == (404, "post_not_found")
 
 
 def test_explore_orders_by_publication_time(client, session, member):
@@ -129,4 +130,4 @@ def test_profile_answers_404_without_public_user(client, session, columns):
 
     response = client.get("/api/users/author")
 
-    assert (response.status_code, response.json()["code"]) == (404, "user_not_found")
+    assert get_error(response) == (404, "user_not_found")

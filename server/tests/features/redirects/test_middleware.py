@@ -120,13 +120,13 @@ def test_unavailable_link_does_not_redirect(client, session, member, column, exp
 
 
 @pytest.mark.parametrize("column", ["deletion_requested_at", "suspended_at"])
-def test_link_of_unavailable_owner_is_gone(client, session, column):
+def test_link_of_unavailable_owner_answers_410(client, session, column):
     link = create_link(session, create_user(session, **{column: PAST_TIME}))
 
     assert client.get(f"/{link.slug}").status_code == 410
 
 
-def test_link_to_blocked_host_is_gone(client, session, link):
+def test_link_to_blocked_host_answers_410(client, session, link):
     save_row(session, BlockedHost(hostname="example.com"))
 
     assert client.get("/menu").status_code == 410
@@ -162,7 +162,7 @@ def test_unknown_slug_is_not_cached(client, session, member):
     assert client.get("/later").status_code == 302
 
 
-def test_redirect_stores_a_described_click(app, session, link):
+def test_redirect_stores_the_attributes_of_the_click(app, session, link):
     create_ip_range(session, "203.0.113.0", "203.0.113.255")
     headers = {**BROWSER_HEADERS, "Referer": "https://t.co/abc"}
 

@@ -2,6 +2,7 @@ from datetime import datetime
 
 import pytest
 
+from tests.accounts import get_error
 from tests.factories import create_user
 from tests.features.statistics.support import (
     create_aged_link,
@@ -111,7 +112,7 @@ def test_all_time_sums_days_of_each_week(member_client, link, add_clicks):
 def test_unknown_time_zone_is_refused(member_client, link, time_zone):
     response = member_client.get(f"/api/links/{link.id}/stats", params={"timeZone": time_zone})
 
-    assert (response.status_code, response.json()["code"]) == (422, "time_zone_unknown")
+    assert get_error(response) == (422, "time_zone_unknown")
 
 
 def test_unknown_range_is_refused(member_client, link):
