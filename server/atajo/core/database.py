@@ -1,7 +1,9 @@
 from enum import IntEnum
+from typing import Any
 
 import psycopg
 from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make_url, select
+from sqlalchemy.engine.default import DefaultExecutionContext
 
 DATABASE_TIMEOUT_SECONDS = 2
 # Without the TCP options, a statement waits for many minutes for an unreachable database host.
@@ -18,15 +20,8 @@ def build_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(
-    database_url: str, pool_size: int, prepare_threshold: int | None = None
-) -> Engine:
-    """psycopg prepares a statement after `prepare_threshold` executions, or by default never.
-
-    A prepared statement soon switches to one generic plan, but the best plan for a search or for
-    statistics depends on the parameter values.
-    """
-    return create_engine(
+def create_database_engine(database_url: str, pool_size: int) -> Engine:
+    engine = create_engine(
         build_sqlalchemy_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -34,8 +29,23 @@ def create_database_engine(
         pool_pre_ping=True,
         # Statement parameters hold personal data, and SQLAlchemy would put them in exceptions.
         hide_parameters=True,
-        connect_args={**CONNECTION_OPTIONS, "prepare_threshold": prepare_threshold},
+        connect_args=CONNECTION_OPTIONS,
     )
+    event.listen(engine, "do_execute", execute_statement)
+    return engine
+
+
+def execute_statement(
+    cursor: psycopg.Cursor, statement: str, parameters: Any, context: DefaultExecutionContext
+) -> bool:
+    """Prepare only the statements that have `execution_options(prepare=True)`.
+
+    psycopg would prepare every repeated one. A prepared statement soon switches to one generic
+    plan, but the best plan for a list, a search or statistics depends on the parameter values.
+    """
+    cursor.execute(statement, parameters, prepare=context.execution_options.get("prepare", False))
+    # This tells SQLAlchemy not to execute the statement again.
+    return True
 
 
 def set_connection_parameters(engine: Engine, **parameters: str | int) -> None:

@@ -18,7 +18,7 @@ INCREMENT_USAGE = text("""
     VALUES (:key, :reset_at, :amount)
     ON CONFLICT (key, reset_at) DO UPDATE SET usage_count = counter.usage_count + :amount
     RETURNING usage_count
-""")
+""").execution_options(prepare=True)
 
 
 @dataclass(frozen=True)

@@ -17,6 +17,7 @@ SELECT_SESSION_USER = (
     .join(AuthSession)
     .where(col(AuthSession.id) == bindparam("session_id"))
     .where(col(User.deletion_requested_at).is_(None), col(User.suspended_at).is_(None))
+    .execution_options(prepare=True)
 )
 
 BearerCredentials = Annotated[

@@ -19,7 +19,7 @@ LOCK_COUNTERS = text("""
     SELECT link_id FROM link_counters
     WHERE link_id = ANY(ARRAY(SELECT CAST(json_array_elements_text(:link_ids) AS bigint)))
     ORDER BY link_id FOR NO KEY UPDATE
-""")
+""").execution_options(prepare=True)
 
 # OFFSET 0 keeps one index probe per pair, whatever the planner's row estimate.
 SELECT_STORED_CLICKS = text("""
@@ -29,7 +29,7 @@ SELECT_STORED_CLICKS = text("""
             AND device_hash = CAST(pair -> 1 AS bigint)
         OFFSET 0
     ) AS stored
-""")
+""").execution_options(prepare=True)
 
 INSERT_CLICKS = text("""
     WITH pending AS (
@@ -83,7 +83,7 @@ INSERT_CLICKS = text("""
         FROM inserted GROUP BY link_id
     ) AS batch
     WHERE counter.link_id = batch.link_id
-""")
+""").execution_options(prepare=True)
 
 
 def store_clicks(engine: Engine, clicks: Sequence[PendingClick]) -> int:

@@ -27,7 +27,7 @@ INVALID_CLICK_ERRORS = (exc.DataError, exc.IntegrityError)
 
 
 def create_writer_engine(database_url: str) -> Engine:
-    engine = create_database_engine(database_url, pool_size=1, prepare_threshold=1)
+    engine = create_database_engine(database_url, pool_size=1)
     # If the host fails during a batch, this timeout releases its locks on the counters.
     set_connection_parameters(
         engine, idle_in_transaction_session_timeout=IDLE_TRANSACTION_TIMEOUT_MILLISECONDS

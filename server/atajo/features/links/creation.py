@@ -16,8 +16,12 @@ from atajo.features.links.views import get_link_response
 from atajo.models.link import DEFAULT_DOMAIN, Link
 from atajo.models.user import User
 
-SELECT_ID_BY_IDEMPOTENCY_KEY = select(Link.id).where(
-    col(Link.owner_id) == bindparam("owner_id"), col(Link.idempotency_key) == bindparam("key")
+SELECT_ID_BY_IDEMPOTENCY_KEY = (
+    select(Link.id)
+    .where(
+        col(Link.owner_id) == bindparam("owner_id"), col(Link.idempotency_key) == bindparam("key")
+    )
+    .execution_options(prepare=True)
 )
 
 

@@ -28,7 +28,7 @@ SELECT_POLICY = select(
     func.array(
         select(BlockedHost.hostname).where(col(BlockedHost.hostname) == HOSTNAMES).scalar_subquery()
     ),
-)
+).execution_options(prepare=True)
 
 
 @dataclass(frozen=True)

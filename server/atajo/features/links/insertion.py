@@ -38,7 +38,7 @@ INSERT_LINKS = text("""
         FROM new_links
     )
     SELECT domain, slug, id FROM new_links
-""")
+""").execution_options(prepare=True)
 
 
 @dataclass(kw_only=True)

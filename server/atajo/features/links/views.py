@@ -50,7 +50,9 @@ SELECT_LINK_VIEWS: Select[Any] = Select(
     col(Link.created_at),
     col(Link.updated_at),
 ).join_from(Link, LinkCounter)
-SELECT_LINK_VIEW = SELECT_LINK_VIEWS.where(col(Link.id) == bindparam("link_id"))
+SELECT_LINK_VIEW = SELECT_LINK_VIEWS.where(col(Link.id) == bindparam("link_id")).execution_options(
+    prepare=True
+)
 
 
 def get_link_response(session: Session, settings: Settings, link_id: int) -> LinkResponse:
