@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../services/i18n/useFormatters';
 import { usePreviewPolling } from '../services/queries/links';
@@ -18,8 +18,9 @@ import { IconButton } from './IconButton';
 import { getLinkStatus } from './linkStatus';
 import { ShortUrl } from './ShortUrl';
 import { Text } from './Text';
-import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from './theme/tokens';
+import { sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './fontScale';
 import { useUrlActions } from './useUrlActions';
 
 // Each search has its own copies of the links, so props are compared by value.
@@ -34,7 +35,7 @@ export const LinkCard = memo(function LinkCard({ link }) {
   const { formatNumber, formatRecentDate } = useFormatters();
   const { copyText } = useUrlActions();
   // Beside the click count, large text would leave the title only a few characters.
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isStacked = useIsTextLarge();
   usePreviewPolling(link);
 
   const title = getLinkTitle(link);

@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from './fontScale';
 import { spacing } from './theme/tokens';
 
 const MIN_MESSAGE_WIDTH = 130;
 
 /** A message and its `action`, which moves below it if that leaves the message too narrow. */
 export function MessageRow({ icon, action, style, children }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_MESSAGE_WIDTH * fontScale;
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.message, { flexBasis }]}>

@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
 
 import { useTheme } from './theme/ThemeProvider';
+import { MAX_FONT_SCALE } from './theme/tokens';
 import { getTextStyle } from './theme/typography';
 
 // React Native swaps 'left' and 'right' in a right-to-left layout.
@@ -27,7 +28,7 @@ export function Text({
   const { colors, script } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         getTextStyle(isLtr ? 'latin' : script, variant, weight),
         { color: colors[color], textAlign: TEXT_ALIGNMENTS[align] },

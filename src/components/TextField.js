@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { FIELD_BORDER_WIDTH, FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { createThemedStyles, useTheme } from './theme/ThemeProvider';
-import { sizes, spacing } from './theme/tokens';
+import { MAX_FONT_SCALE, sizes, spacing } from './theme/tokens';
 import { getTextStyle } from './theme/typography';
 
 /**
@@ -64,7 +64,7 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

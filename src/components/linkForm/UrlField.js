@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
@@ -7,16 +8,37 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/providers/ServicesProvider';
 import { extractUrl } from '../../utils/webAddresses';
 import { Button } from '../Button';
+import { useIsTextLarge } from '../fontScale';
 import { FormField } from '../FormField';
 import { IconButton } from '../IconButton';
 import { spacing } from '../theme/tokens';
 import { showErrorToast } from '../toasts';
 import { VERBATIM_INPUT_PROPS } from './inputProps';
 
+/** An icon with large text, where the word would clip the field's placeholder. */
+function PasteButton({ label, onPress }) {
+  const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  if (isTextLarge) {
+    return <IconButton variant="plain" icon={ClipboardPaste} label={label} onPress={onPress} />;
+  }
+  return (
+    <Button
+      variant="text"
+      isCompact
+      label={t('links.paste')}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.pasteButton}
+    />
+  );
+}
+
 /** A `FormField` for a web address, with Paste while it is empty and Clear otherwise. */
 export function UrlField({ control, name, label, ...props }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
+  const isTextLarge = useIsTextLarge();
   const { field } = useController({ control, name });
 
   async function pasteUrl() {
@@ -36,14 +58,7 @@ export function UrlField({ control, name, label, ...props }) {
       onPress={() => field.onChange('')}
     />
   ) : (
-    <Button
-      variant="text"
-      isCompact
-      label={t('links.paste')}
-      aria-label={t('links.pasteIntoField', { label })}
-      onPress={pasteUrl}
-      style={styles.pasteButton}
-    />
+    <PasteButton label={t('links.pasteIntoField', { label })} onPress={pasteUrl} />
   );
 
   return (
@@ -52,7 +67,7 @@ export function UrlField({ control, name, label, ...props }) {
       control={control}
       name={name}
       label={label}
-      icon={Link}
+      icon={isTextLarge ? undefined : Link}
       inputMode="url"
       isLtr
       trailing={button}

@@ -11,5 +11,8 @@ export const sizes = {
   tabBar: 60,
 };
 
+/** The limit of text scaling for body text. */
+export const MAX_FONT_SCALE = 2;
+
 /** The limit of text scaling for labels whose container cannot grow, such as the tab bar. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;

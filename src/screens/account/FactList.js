@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../components/theme/ThemeProvider';
 import { spacing } from '../../components/theme/tokens';
+import { getTextStyle } from '../../components/theme/typography';
 
 /** A card of `Fact` rows. */
 export function FactList({ title, children }) {
@@ -20,9 +23,13 @@ export function FactList({ title, children }) {
 }
 
 export function Fact({ icon, text }) {
+  const { script } = useTheme();
+  const firstLineHeight = getTextStyle(script, 'body').lineHeight * useFontScale();
   return (
     <View style={styles.fact}>
-      <Icon icon={icon} color="textSecondary" />
+      <View style={[styles.icon, { height: firstLineHeight }]}>
+        <Icon icon={icon} color="textSecondary" />
+      </View>
       <Text style={styles.text}>{text}</Text>
     </View>
   );
@@ -31,5 +38,6 @@ export function Fact({ icon, text }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   fact: { flexDirection: 'row', gap: spacing.md },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CaptionLink } from '../../components/CaptionLink';
+import { useFontScale } from '../../components/fontScale';
 import { HeroPanel } from '../../components/HeroPanel';
 import { Icon } from '../../components/Icon';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -84,7 +85,7 @@ function OfferPanel() {
   const isOnline = useIsOnline();
   const { status, restore } = usePurchases();
   const productQuery = useRemoveAdsProduct();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <HeroPanel>

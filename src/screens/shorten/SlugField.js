@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { FieldFrame } from '../../components/FieldFrame';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { VERBATIM_INPUT_PROPS } from '../../components/linkForm/inputProps';
@@ -12,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/ThemeProvider';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/fontScale';
 import { useSession } from '../../services/providers/SessionProvider';
 import { DomainSheet } from './DomainSheet';
 
@@ -27,19 +29,33 @@ export function SlugField({ domainSelection, ...props }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
+  // Side by side, large text would leave the domain and the name a few characters each.
+  const isStacked = useIsTextLarge();
   const { domain } = domainSelection;
   const hostname = domain?.displayHostname ?? user.defaultDomain;
 
-  const domainButton = (
-    <Touchable
-      aria-label={t('links.domain.current', { hostname })}
-      onPress={() => setIsSheetOpen(true)}
-      style={[styles.domainButton, isRtl && styles.rtlDomainButton]}
-    >
+  const domainButtonProps = {
+    'aria-label': t('links.domain.current', { hostname }),
+    onPress: () => setIsSheetOpen(true),
+  };
+  const domainLabel = (
+    <>
       <Text isLtr weight={500} numberOfLines={1} style={styles.hostname}>
         {hostname}
       </Text>
       <Icon icon={ChevronDown} size={16} />
+    </>
+  );
+  const inlineDomainButton = !isStacked && (
+    <Touchable
+      {...domainButtonProps}
+      style={[
+        styles.domainButton,
+        isNarrow && styles.wideDomainButton,
+        isRtl && styles.rtlDomainButton,
+      ]}
+    >
+      {domainLabel}
       <Text isLtr color="textSecondary" style={styles.separator}>
         /
       </Text>
@@ -48,17 +64,24 @@ export function SlugField({ domainSelection, ...props }) {
 
   return (
     <>
+      {isStacked && (
+        <FieldFrame {...domainButtonProps} style={styles.domainField}>
+          {domainLabel}
+        </FieldFrame>
+      )}
       <FormField
         {...VERBATIM_INPUT_PROPS}
         name="slug"
         label={t('links.slug')}
         isLabelHidden
-        placeholder={isNarrow ? t('links.slugPlaceholderShort') : t('links.slugPlaceholder')}
+        placeholder={
+          isNarrow && !isStacked ? t('links.slugPlaceholderShort') : t('links.slugPlaceholder')
+        }
         keyboardType="ascii-capable"
         isLtr
         isLeftAligned
-        leading={!isRtl && domainButton}
-        trailing={isRtl && domainButton}
+        leading={!isRtl && inlineDomainButton}
+        trailing={isRtl && inlineDomainButton}
         {...props}
       />
       {domain && !domain.isRouted && (
@@ -84,7 +107,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  // Takes the width that the short placeholder leaves.
+  wideDomainButton: { maxWidth: '62%' },
   rtlDomainButton: { flexDirection: 'row-reverse', marginEnd: spacing.sm },
+  domainField: { justifyContent: 'space-between' },
   hostname: { flexShrink: 1 },
   separator: { paddingHorizontal: spacing.xs },
 });

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
 import { useFormatters } from '../../services/i18n/useFormatters';
 
-const MAX_FONT_SCALE = 2;
 const MIN_SHOWN_SHARE = 0.01;
 const DIGIT_WIDTH = 9.5;
 const SHARE_WIDTH = 36;
@@ -20,7 +20,7 @@ export function BreakdownRow({ row: { label, detail, icon, clickCount }, maxCoun
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber, formatPercent } = useFormatters();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
 
   const share = clickCount / rangeClicks;
   const shareText =
@@ -40,7 +40,7 @@ export function BreakdownRow({ row: { label, detail, icon, clickCount }, maxCoun
         <View style={[styles.bar, { width: `${(100 * clickCount) / maxCount}%` }]} />
         <View style={styles.labels}>
           {icon && <Icon icon={icon} color="primary" size={16} />}
-          <View style={styles.names}>
+          <View style={[styles.names, { columnGap: spacing.xs * fontScale }]}>
             <Text weight={500} numberOfLines={2} style={styles.name}>
               {label}
             </Text>
@@ -96,7 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.xs,
   },
   name: { flexShrink: 1 },
   values: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/fontScale';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { getLinkTitle, removeScheme } from '../../utils/displayUrl';
 import { TitledCard } from './TitledCard';
@@ -17,6 +18,7 @@ function TopLinkRow({ link, clickCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
+  const isStacked = useIsTextLarge();
   const title = getLinkTitle(link);
   const clicks = t('common.clickCount', { count: clickCount });
   return (
@@ -28,13 +30,14 @@ function TopLinkRow({ link, clickCount }) {
       <Thumbnail link={link} size={sizes.touchTarget} />
       <View style={styles.labels}>
         <View style={styles.titleRow}>
-          <Text weight={500} numberOfLines={1} style={styles.title}>
+          <Text weight={500} numberOfLines={isStacked ? 2 : 1} style={styles.title}>
             {title}
           </Text>
-          <Text weight={600}>{formatNumber(clickCount)}</Text>
+          {!isStacked && <Text weight={600}>{formatNumber(clickCount)}</Text>}
           <Icon icon={ChevronRight} color="textSecondary" size={18} isDirectional />
         </View>
         <ShortUrl shortUrl={link.shortUrl} slugColor="primary" />
+        {isStacked && <Text weight={600}>{clicks}</Text>}
       </View>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DestinationUrl } from '../../components/DestinationUrl';
+import { useIsTextLarge } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
@@ -25,6 +26,7 @@ export function ImportRow({ row }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
+  const isStacked = useIsTextLarge();
   const { icon, tone } = OUTCOME_STYLES[row.outcome];
 
   /** `transfer.reasons` rewords the errors whose usual text assumes a form field. */
@@ -38,8 +40,8 @@ export function ImportRow({ row }) {
         <Icon icon={icon} color={tone.text} size={sizes.smallIcon} />
       </View>
       <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <Text weight={600} numberOfLines={1} style={styles.title}>
+        <View style={!isStacked && styles.titleRow}>
+          <Text weight={600} numberOfLines={isStacked ? 2 : 1} style={!isStacked && styles.title}>
             {getLinkTitle(row)}
           </Text>
           <Text variant="caption" color="textSecondary">
