@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
+import { LinkNotFound } from '../../components/LinkNotFound';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { radius, sizes } from '../../components/theme/tokens';
@@ -27,9 +28,12 @@ export function EditLinkScreen({ route }) {
   if (link) {
     return <EditLinkForm link={link} />;
   }
+  const isLinkMissing = error?.code === 'link_not_found';
   return (
     <Screen title={t('links.edit.title')} variant="modal">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}
+      {!error && <FormSkeleton />}
+      {isLinkMissing && <LinkNotFound />}
+      {error && !isLinkMissing && <ErrorState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

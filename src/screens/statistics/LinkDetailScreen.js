@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LinkActions } from '../../components/LinkActions';
+import { LinkNotFound } from '../../components/LinkNotFound';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
@@ -37,7 +36,7 @@ function usePolledLink(linkId) {
   });
 }
 
-export function LinkDetailScreen({ route, navigation }) {
+export function LinkDetailScreen({ route }) {
   const { linkId } = route.params;
   const { t } = useTranslation();
   const [range, setRange] = useState(DEFAULT_RANGE);
@@ -50,16 +49,7 @@ export function LinkDetailScreen({ route, navigation }) {
   if (isLinkMissing(linkQuery)) {
     return (
       <Screen title={title}>
-        <EmptyState
-          icon={Unlink}
-          title={t('statistics.missing.title')}
-          message={t('errors.link_not_found')}
-          action={{
-            label: t('statistics.missing.action'),
-            variant: 'secondary',
-            onPress: navigation.goBack,
-          }}
-        />
+        <LinkNotFound />
       </Screen>
     );
   }

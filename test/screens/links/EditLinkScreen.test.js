@@ -101,3 +101,27 @@ test('a link that cannot be loaded shows the reason', async () => {
 
   expect(await screen.findByText('This link no longer exists.')).toBeOnTheScreen();
 });
+
+test('Go back closes the screen of a deleted link', async () => {
+  const { user } = await renderApp({
+    route: ROUTE,
+    api: { 'GET /links/:id': refuse(404, 'link_not_found') },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Go back' }));
+
+  expect(getCurrentRoute().name).toBe('Shorten');
+});
+
+test('Retry loads the form after a server failure', async () => {
+  const { api, user } = await renderApp({
+    route: ROUTE,
+    api: { 'GET /links/:id': refuse(503, 'service_unavailable') },
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.stub('GET /links/:id', buildLink());
+
+  await user.press(retryButton);
+
+  expect(await screen.findByLabelText('Destination')).toBeOnTheScreen();
+});
