@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
+import { useIsTextLarge } from '../../components/fontScale';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { formatHandle } from './formatHandle';
 
 /** An avatar and username that open the user's profile. `caption` goes below the username. */
-export function AuthorLink({ username, caption }) {
+export function AuthorLink({ username, caption, ...props }) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const handle = formatHandle(username);
   return (
     <Touchable
@@ -17,10 +19,11 @@ export function AuthorLink({ username, caption }) {
       aria-label={[handle, caption].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Profile', { username })}
       style={styles.author}
+      {...props}
     >
       <Avatar username={username} />
       <View style={styles.labels}>
-        <Text variant="heading" isLtr numberOfLines={1}>
+        <Text variant="heading" isLtr numberOfLines={isTextLarge ? 2 : 1}>
           {handle}
         </Text>
         {Boolean(caption) && (

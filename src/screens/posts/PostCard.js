@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '../../components/theme/tokens';
+import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../services/providers/SessionProvider';
 import { getLinkTitle } from '../../utils/displayUrl';
 import { AuthorLink } from './AuthorLink';
+import { formatHandle } from './formatHandle';
 import { PostPreview } from './PostPreview';
 import { useAgeFormatter } from './useAgeFormatter';
 
@@ -33,26 +33,21 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
   }
 
   // An accessible card would hide its buttons from screen readers, so they open the details with
-  // the age button instead.
+  // the empty button in the header, which also announces the age.
   return (
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={openDetails}>
       <Card isPadded={false} style={styles.card}>
         <View style={styles.header}>
-          <AuthorLink username={post.username} />
+          <AuthorLink
+            username={post.username}
+            caption={age}
+            aria-label={formatHandle(post.username)}
+          />
           <Touchable
             aria-label={`${t('posts.card.details', { title })}, ${age}`}
             onPress={openDetails}
-            style={styles.age}
-          >
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            >
-              {age}
-            </Text>
-          </Touchable>
+            style={styles.detailsButton}
+          />
           <IconButton
             variant="plain"
             icon={Ellipsis}
@@ -68,14 +63,8 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: spacing.md, paddingTop: 6 },
+  card: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
-  age: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingStart: spacing.sm,
-  },
+  detailsButton: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   menuButton: { marginEnd: -spacing.md },
 });
