@@ -7,11 +7,13 @@ import { ListGroup } from '../../components/ListGroup';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
 import { useSession } from '../../services/providers/SessionProvider';
+import { useDomains } from '../../services/queries/domains';
 
 export function DomainSheet({ domain, domains, selectDomainId, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
+  const { data: addedDomains } = useDomains();
   const options = [{ id: null, displayHostname: user.defaultDomain }, ...domains];
 
   function selectOption(id) {
@@ -22,6 +24,10 @@ export function DomainSheet({ domain, domains, selectDomainId, isOpen, onClose }
   function openDomains() {
     onClose();
     navigation.navigate('Domains');
+    // Domains stays below the form, because it shows the DNS records of the added domain.
+    if (addedDomains?.length === 0) {
+      navigation.navigate('AddDomain');
+    }
   }
 
   return (

@@ -42,8 +42,16 @@ test('the selected domain is used for every following link', async () => {
   ]);
 });
 
-test('the picker opens Domains for a member without domains', async () => {
+test('the picker opens Add domain for a member without domains', async () => {
   const { user } = await openDomainSheet([]);
+
+  await user.press(await screen.findByRole('button', { name: 'Use your own domain' }));
+
+  expect(getCurrentRoute().name).toBe('AddDomain');
+});
+
+test('the picker opens Domains for a member whose only domain is pending', async () => {
+  const { user } = await openDomainSheet(DOMAINS.filter(({ status }) => status === 'pending'));
 
   await user.press(await screen.findByRole('button', { name: 'Use your own domain' }));
 

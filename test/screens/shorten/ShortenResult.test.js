@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { refuse } from '../../support/apiStub';
-import { navigateTo } from '../../support/renderApp';
+import { NO_REPLY, refuse } from '../../support/apiStub';
+import { getCurrentRoute, navigateTo } from '../../support/renderApp';
 import { fillField, renderShorten, submitUrl, switchApps } from './renderShorten';
+
+const RESULT_LABEL = 'atajo.example/k7Qm2x, example.org/page';
 
 async function renderResult() {
   const app = await renderShorten();
@@ -26,6 +28,15 @@ test('the result is scrolled into view at its first layout only', async () => {
   expect(scrollTo.mock.calls).toMatchObject([[{ y: 400 }]]);
 });
 
+test('pressing the result opens Link detail', async () => {
+  const { api, user } = await renderResult();
+  api.stub('GET /links/:id/stats', NO_REPLY);
+
+  await user.press(screen.getByRole('button', { name: RESULT_LABEL }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'LinkDetail', params: { linkId: 1 } });
+});
+
 test('the result is removed when another URL is entered', async () => {
   await renderResult();
 
@@ -41,7 +52,16 @@ test('the result is removed after its link is deleted on another screen', async 
 
   await navigateTo('Shorten');
 
-  await waitFor(() => expect(screen.queryByText('Copied')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: RESULT_LABEL })).toBeNull());
+});
+
+test('the result stops saying Copied after a visit to another screen', async () => {
+  await renderResult();
+  await navigateTo('MyLinks');
+
+  await navigateTo('Shorten');
+
+  expect(await screen.findByText('Your link is ready')).toBeOnTheScreen();
 });
 
 test('the result is removed after its link is deleted on another device', async () => {

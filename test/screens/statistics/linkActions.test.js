@@ -35,6 +35,14 @@ test('Edit link opens the edit screen', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'EditLink', params: { linkId: LINK.id } });
 });
 
+test('pressing the destination opens the edit screen', async () => {
+  const { user } = await renderLinkDetail();
+
+  await user.press(await screen.findByHintText('Edit link'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'EditLink', params: { linkId: LINK.id } });
+});
+
 test('the public switch publishes the link', async () => {
   const { user, api } = await renderLinkMenu({ link: { isPublic: false } });
 
