@@ -9,7 +9,11 @@ import { sizes, spacing } from '../../components/theme/tokens';
 import { isSetupIncomplete } from './isSetupIncomplete';
 import { RecordField } from './RecordField';
 
-function Instruction({ children }) {
+function Step({ children }) {
+  return <Text weight={500}>{children}</Text>;
+}
+
+function Hint({ children }) {
   return (
     <Text variant="caption" color="textSecondary">
       {children}
@@ -39,19 +43,17 @@ export function DnsRecords({ domain }) {
     <>
       {!isVerified && (
         <>
-          <Instruction>{t('domains.steps.ownership')}</Instruction>
+          <Step>{t('domains.steps.ownership')}</Step>
           <RecordField label={t('domains.record.name')} value={domain.verifyRecordName} />
           <RecordField label={t('domains.record.value')} value={domain.verifyToken} />
         </>
       )}
-      <Instruction>
-        {isVerified ? t('domains.steps.routingOnly') : t('domains.steps.routing')}
-      </Instruction>
+      <Step>{isVerified ? t('domains.steps.routingOnly') : t('domains.steps.routing')}</Step>
       <RecordField label={t('domains.record.name')} value={domain.hostname} />
       <RecordField label={t('domains.record.target')} value={domain.routingTarget} />
       <RoutingStatus isRouted={domain.isRouted} />
-      {isApex && !domain.isRouted && <Instruction>{t('domains.steps.apex')}</Instruction>}
-      {isSetupIncomplete(domain) && <Instruction>{t('domains.steps.relativeName')}</Instruction>}
+      {isApex && !domain.isRouted && <Hint>{t('domains.steps.apex')}</Hint>}
+      {isSetupIncomplete(domain) && <Hint>{t('domains.steps.relativeName')}</Hint>}
     </>
   );
 }
