@@ -98,7 +98,7 @@ def test_owner_gets_one_mail_that_names_link(session, member, link, run_daily_ch
 
     [mail] = session.exec(select(OutgoingMail)).all()
     assert mail.recipient == member.email
-    assert f"https://atajo.example/menu leads to {PAGE_URL}" in mail.text_body
+    assert f"https://atajo.example/menu\n\nIt leads to:\n{PAGE_URL}" in mail.text_body
 
 
 def test_recovery_clears_mark(session, link, run_daily_checks):
