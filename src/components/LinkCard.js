@@ -13,6 +13,7 @@ import { getLinkTitle, removeScheme } from '../utils/displayUrl';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { DestinationThumbnail } from './DestinationThumbnail';
+import { useIsTextLarge } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { getLinkStatus } from './linkStatus';
@@ -20,7 +21,6 @@ import { ShortUrl } from './ShortUrl';
 import { Text } from './Text';
 import { sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
-import { useIsTextLarge } from './fontScale';
 import { useUrlActions } from './useUrlActions';
 
 // Each search has its own copies of the links, so props are compared by value.

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { FieldFrame } from '../../components/FieldFrame';
+import { useIsTextLarge } from '../../components/fontScale';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { VERBATIM_INPUT_PROPS } from '../../components/linkForm/inputProps';
@@ -13,7 +14,6 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/ThemeProvider';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
-import { useIsTextLarge } from '../../components/fontScale';
 import { useSession } from '../../services/providers/SessionProvider';
 import { DomainSheet } from './DomainSheet';
 

@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { ShortUrl } from '../../components/ShortUrl';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../components/theme/tokens';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
-import { useIsTextLarge } from '../../components/fontScale';
 import { useFormatters } from '../../services/i18n/useFormatters';
 import { getLinkTitle, removeScheme } from '../../utils/displayUrl';
 import { TitledCard } from './TitledCard';

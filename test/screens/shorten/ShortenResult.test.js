@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { NO_REPLY, refuse } from '../../support/apiStub';
 import { getCurrentRoute, navigateTo } from '../../support/renderApp';
-import { fillField, renderShorten, submitUrl, switchApps } from './renderShorten';
+import { fillField, NEW_URL_LOOKUP, renderShorten, submitUrl, switchApps } from './renderShorten';
 
 const RESULT_LABEL = 'atajo.example/k7Qm2x, example.org/page';
 
@@ -56,7 +56,8 @@ test('the result is removed after its link is deleted on another screen', async 
 });
 
 test('the result stops saying Copied after a visit to another screen', async () => {
-  await renderResult();
+  const { api } = await renderResult();
+  api.stub('POST /links/lookup', { ...NEW_URL_LOOKUP, isShortUrl: true });
   await navigateTo('MyLinks');
 
   await navigateTo('Shorten');
