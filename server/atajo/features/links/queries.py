@@ -5,22 +5,19 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, literal_column
+from sqlalchemy import ColumnElement, and_, bindparam, func
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from atajo.core.errors import NotFoundError
 from atajo.core.pagination import CursorTime, Keyset, Page, PageRequest, select_page
 from atajo.core.settings import Settings
-from atajo.core.text import collapse_whitespace
+from atajo.features.links.filters import HAS_TAGS, build_list_condition
 from atajo.features.links.schemas import LinkResponse, LinkSort, TagResponse
-from atajo.features.links.search import build_search_filter
 from atajo.features.links.views import SELECT_LINK_VIEWS, build_link_response
 from atajo.models.link import Link, LinkCounter
 
 MAX_LISTED_TAG_COUNT = 200
-# Spelled like the predicate of links_owner_tagged_idx, so that PostgreSQL can use that index.
-HAS_TAGS = col(Link.tags) != literal_column("'{}'")
 OWNER_ID: ColumnElement[UUID] = bindparam("owner_id")
 
 KEYSETS = {
@@ -57,27 +54,19 @@ def list_links(
     tag: str = "",
     sort: LinkSort = LinkSort.NEWEST,
 ) -> Page[LinkResponse]:
-    condition = None
-    parameters: dict[str, Any] = {}
-    if search_text := collapse_whitespace(search):
-        condition, parameters = build_search_filter(session, owner_id, search_text)
-    parameters |= {"owner_id": owner_id, "tags": [tag.lower()]}
-    statement = build_list_statement(sort, condition, has_tag=bool(tag))
+    condition, parameters = build_list_condition(session, owner_id, search, tag)
+    statement = build_list_statement(sort, condition)
     views, next_cursor = select_page(session, statement, KEYSETS[sort], page_request, **parameters)
     items = [build_link_response(settings, view) for view in views]
     return Page(items=items, next_cursor=next_cursor)
 
 
 @lru_cache
-def build_list_statement(
-    sort: LinkSort, search_condition: ColumnElement[bool] | None, has_tag: bool
-) -> Select[Any]:
+def build_list_statement(sort: LinkSort, condition: ColumnElement[bool] | None) -> Select[Any]:
     """Cached, so that `select_page` can reuse the statements that it derives from this one."""
     statement = SELECT_OWNED_VIEWS
-    if search_condition is not None:
-        statement = statement.where(search_condition)
-    if has_tag:
-        statement = statement.where(HAS_TAGS, col(Link.tags).contains(bindparam("tags")))
+    if condition is not None:
+        statement = statement.where(condition)
     if sort == LinkSort.CLICKS:
         statement = statement.where(col(LinkCounter.owner_id) == OWNER_ID)
     return statement

@@ -62,6 +62,15 @@ def test_list_omits_links_of_other_members(list_slugs, session):
     assert list_slugs() == []
 
 
+@pytest.mark.parametrize("match_count", [2, 5], ids=["rare tag", "common tag"])
+def test_pages_cover_the_links_that_have_a_tag(member_client, session, member, match_count):
+    links = [create_link(session, member, tags=["print"]) for _ in range(match_count)]
+    create_link(session, member, tags=["social"])
+    create_link(session, create_user(session), tags=["print"])
+
+    assert list_all_ids(member_client, tag="print", limit=1) == [link.id for link in links[::-1]]
+
+
 def test_list_filters_by_whole_tag(list_slugs, session, member):
     create_link(session, member, slug="flyer", tags=["print", "winter"])
     create_link(session, member, slug="other", tags=["printer"])

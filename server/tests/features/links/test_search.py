@@ -1,7 +1,7 @@
 import pytest
 
 from atajo.core.clock import get_current_time
-from atajo.features.links import search as search_module
+from atajo.features.links import filters
 from tests.factories import create_link, create_user
 
 
@@ -54,13 +54,13 @@ def test_search_omits_deleted_links(session, member, list_slugs):
 
 
 def test_common_search_lists_every_match(session, member, list_slugs):
-    match_count = search_module.COMMON_SAMPLE_MATCH_COUNT + 1
+    match_count = filters.COMMON_SAMPLE_MATCH_COUNT + 1
     slugs = [create_link(session, member, title="Bakery").slug for _ in range(match_count)]
 
     assert list_slugs(search="bakery") == slugs[::-1]
 
 
 def test_search_with_more_matches_than_a_rare_one_lists_every_match(list_slugs, monkeypatch):
-    monkeypatch.setattr(search_module, "MAX_RARE_MATCH_COUNT", 1)
+    monkeypatch.setattr(filters, "MAX_RARE_MATCH_COUNT", 1)
 
     assert list_slugs(search="https") == ["other", "sale", "Promo"]
