@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from './fontScale';
-import { spacing } from './theme/tokens';
+import { sizes, spacing } from './theme/tokens';
 
-const MIN_MESSAGE_WIDTH = 130;
+const MIN_TEXT_WIDTH = 130;
+const ICON_COLUMN_WIDTH = sizes.icon + spacing.sm;
 
 /** A message and its `action`, which moves below it if that leaves the message too narrow. */
 export function MessageRow({ icon, action, style, children }) {
-  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale() + (icon ? ICON_COLUMN_WIDTH : 0);
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.message, { flexBasis }]}>
