@@ -2,20 +2,22 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { StyleSheet, View } from 'react-native';
 
 import { removeScheme } from '../utils/displayUrl';
-import { useFontScale } from './fontScale';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Text } from './Text';
 import { sizes, spacing } from './theme/tokens';
-import { getTextStyle } from './theme/typography';
 
 /** The destination, shown under its short URL. */
 export function DestinationUrl({ longUrl, numberOfLines = 1, trailing }) {
-  const firstLineHeight = getTextStyle('latin', 'caption').lineHeight * useFontScale();
   return (
     <View style={styles.row}>
-      <View style={[styles.icon, { height: firstLineHeight }]}>
-        <Icon icon={CornerDownRight} color="textSecondary" size={sizes.smallIcon} isDirectional />
-      </View>
+      <FirstLineIcon
+        script="latin"
+        textVariant="caption"
+        icon={CornerDownRight}
+        color="textSecondary"
+        size={sizes.smallIcon}
+        isDirectional
+      />
       <Text
         variant="caption"
         color="textSecondary"
@@ -32,7 +34,6 @@ export function DestinationUrl({ longUrl, numberOfLines = 1, trailing }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { justifyContent: 'center' },
   url: { flexShrink: 1, minWidth: 0 },
   trailing: { alignSelf: 'center', paddingStart: spacing.xs },
 });
