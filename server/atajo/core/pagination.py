@@ -72,7 +72,7 @@ class Keyset:
 
 @lru_cache
 def build_page_statement(statement: Any, keyset: Keyset, has_cursor: bool) -> Any:
-    """Cached, because SQLAlchemy takes longer to prepare a new statement than to run a page."""
+    """Cached, because SQLAlchemy takes longer to build a new statement than to run a page."""
     if has_cursor:
         bounds = (
             bindparam(f"cursor_{index}", type_=column.type)
